@@ -33,29 +33,39 @@ function parseLocalTime(localTime: LocalDateTime, zone: string): number {
   return parsed.valueOf();
 }
 
-/** A clock that moves only when a control moves it. */
-export function createFakeClock(options: { now: LocalDateTime; zone: string }): FakeClock {
+type FakeClockOptions = {
+  now: LocalDateTime;
+  zone: string;
+  /** Monotonic milliseconds that the clock runs with. Without it, only the controls move it. */
+  getTicks?: () => number;
+};
+
+export function createFakeClock(options: FakeClockOptions): FakeClock {
+  const { getTicks = () => 0 } = options;
   const changes = createEmitter();
   let zone = validateZone(options.zone);
-  let now = parseLocalTime(options.now, zone);
-  let elapsedRealtime = 0;
+  let nowOffset = parseLocalTime(options.now, zone) - getTicks();
+  let elapsedOffset = 0;
 
-  function setNow(nextNow: number) {
-    elapsedRealtime += Math.max(0, nextNow - now);
-    now = nextNow;
+  const getNow = () => nowOffset + getTicks();
+
+  function setNow(now: number) {
+    const differenceMs = now - getNow();
+    elapsedOffset += Math.max(0, differenceMs);
+    nowOffset += differenceMs;
     changes.emit();
   }
 
   return {
-    getNow: () => now,
+    getNow,
     getTimeZone: () => zone,
-    getElapsedRealtime: () => elapsedRealtime,
+    getElapsedRealtime: () => elapsedOffset + getTicks(),
     subscribe: changes.subscribe,
     getListenerCount: changes.getListenerCount,
-    getLocalTime: () => moment.tz(now, zone).format(LOCAL_FORMAT),
+    getLocalTime: () => moment.tz(getNow(), zone).format(LOCAL_FORMAT),
     setLocalTime: localTime => setNow(parseLocalTime(localTime, zone)),
     setNow,
-    advanceMinutes: minuteCount => setNow(now + minuteCount * 60_000),
+    advanceMinutes: minuteCount => setNow(getNow() + minuteCount * 60_000),
     setTimeZone(nextZone) {
       zone = validateZone(nextZone);
       changes.emit();
