@@ -6,7 +6,7 @@ export const avatarHues = [
   { base: '#74B700', initials: '#436900' },
   { base: '#00BE9E', initials: '#006A58' },
   { base: '#238EEB', initials: '#0E599B' },
-  { base: '#4638FF', initials: '#2A1AF5' },
+  { base: '#4638FF', initials: '#2314D6' },
   { base: '#D848CE', initials: '#95168D' },
 ] as const;
 

@@ -24,7 +24,7 @@ const lightColors = {
   warningTint: '#FF80001A',
   error: '#C80808',
   errorMark: '#F52121',
-  errorTint: '#F521211A',
+  errorTint: '#F5212114',
   errorFill: '#D00909',
   /** A glyph drawn on `successMark`, `warningMark` or `errorMark`. */
   onMark: '#FFFFFF',
@@ -64,6 +64,7 @@ const darkColors: Colors = {
   warningMark: '#FF8000',
   error: '#FF7474',
   errorMark: '#FF7474',
+  errorTint: '#F521211F',
   onMark: '#12112A',
 
   gradientPanel: '#12112A4D',
