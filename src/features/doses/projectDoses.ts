@@ -26,7 +26,9 @@ export function projectDoses(
 ): Dose[] {
   return medications
     .flatMap(({ id, revisions }) => {
-      const confirmed = storedEvents.filter(event => event.medicationId === id && isConfirmed(event));
+      const confirmed = storedEvents.filter(
+        event => event.medicationId === id && isConfirmed(event),
+      );
       const openSlots = findOpenSlots(generateRevisionSlots(revisions, range), confirmed);
       return [...confirmed, ...openSlots.map(slot => toPendingDose(id, slot))];
     })

@@ -58,7 +58,9 @@ export function getPausedMedicationIds(
   }
   const running = medications.filter(
     ({ active, storedAt, revisions }) =>
-      active && storedAt <= lapsedAt && findNextSlots(revisions, getStartOfDay(today), 1).length > 0,
+      active &&
+      storedAt <= lapsedAt &&
+      findNextSlots(revisions, getStartOfDay(today), 1).length > 0,
   );
   const others = running.filter(({ schedule }) => !requiresPlus(schedule.rule.type));
   const planCount = running.length - others.length;

@@ -14,19 +14,6 @@ export const MEDICATION_LIMITS = {
   maxSupplyWarningDays: 90,
 } as const;
 
-/** Any other unit is the user's own text. */
-export const STANDARD_UNITS = [
-  'mg',
-  'mcg',
-  'mL',
-  'IU',
-  'tablet',
-  'capsule',
-  'drop',
-  'puff',
-  'unit',
-] as const;
-
 /** A dose of `doseAmount` `doseUnit` uses `quantityPerDose` of the supply, counted in `unit`. */
 export const supplySettingsSchema = z.object({
   unit: unitSchema,

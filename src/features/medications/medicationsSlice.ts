@@ -6,6 +6,12 @@ import { rootReducer } from '../../shared/store/rootReducer';
 import type { RootState } from '../../shared/store/thunk';
 import type { Medication } from './medicationSchema';
 
+declare module '../../shared/store/rootReducer' {
+  interface InjectedState {
+    medications: Medication[];
+  }
+}
+
 const initialState: Medication[] = [];
 
 const medicationsSlice = createSlice({
@@ -15,11 +21,14 @@ const medicationsSlice = createSlice({
     medicationsLoaded: (state, { payload }: PayloadAction<Medication[]>) =>
       copyWithStructuralSharing(original(state), payload),
   },
-  selectors: { selectMedications: state => state },
+  selectors: {
+    selectMedications: state => state,
+    selectMedication: (state, id: string | undefined) => state.find(item => item.id === id),
+  },
 }).injectInto(rootReducer);
 
 export const { medicationsLoaded } = medicationsSlice.actions;
-export const { selectMedications } = medicationsSlice.selectors;
+export const { selectMedications, selectMedication } = medicationsSlice.selectors;
 
 /** Active and archived medications, oldest first. */
 export function useMedications(): Medication[] {
@@ -28,7 +37,5 @@ export function useMedications(): Medication[] {
 
 /** Undefined once the medication is deleted, which sync can do while its screen is open. */
 export function useMedication(id: string | undefined): Medication | undefined {
-  return useSelector((state: RootState) =>
-    selectMedications(state).find(medication => medication.id === id),
-  );
+  return useSelector((state: RootState) => selectMedication(state, id));
 }

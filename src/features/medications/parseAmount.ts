@@ -1,3 +1,4 @@
+import { MAX_AMOUNT_DECIMALS, roundAmount } from '../../shared/units';
 import { SCHEDULE_LIMITS } from '../schedules/scheduleSchema';
 
 export type AmountError =
@@ -10,8 +11,6 @@ export type AmountError =
   | 'ambiguous';
 
 export type ParsedAmount = { ok: true; value: number } | { ok: false; reason: AmountError };
-
-export const MAX_AMOUNT_DECIMALS = 4;
 
 // Single digits only: "5/325" is the strength of a combination, and "11/2" can be a mistyped 1 1/2.
 const FRACTION_PATTERN = /^(?:(\d+) )?(\d) ?\/ ?([1-9])$/;
@@ -35,7 +34,9 @@ function checkRange(value: number): ParsedAmount {
   if (value === 0) {
     return { ok: false, reason: 'zero' };
   }
-  return value > SCHEDULE_LIMITS.maxAmount ? { ok: false, reason: 'tooLarge' } : { ok: true, value };
+  return value > SCHEDULE_LIMITS.maxAmount
+    ? { ok: false, reason: 'tooLarge' }
+    : { ok: true, value };
 }
 
 function parseDigits(integerDigits = '', decimalDigits = ''): ParsedAmount {
@@ -58,7 +59,7 @@ export function parseAmount(text: string, decimalSeparator: '.' | ','): ParsedAm
   const fraction = FRACTION_PATTERN.exec(normalized);
   if (fraction) {
     const value = Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
-    return checkRange(Number(value.toFixed(MAX_AMOUNT_DECIMALS)));
+    return checkRange(roundAmount(value));
   }
 
   const singleGroup = SINGLE_GROUP_PATTERN.exec(normalized);

@@ -9,7 +9,12 @@ import { type AppThunk, commitChange } from '../../shared/store/thunk';
 import { isSameRule } from '../schedules/scheduleEdit';
 import { appendRevision } from './appendRevision';
 import { canActivateMedication, findPaidFeature, PlusRequiredError } from './freeTier';
-import { findMedication, readMedication, readMedications, writeMedication } from './medicationRepository';
+import {
+  findMedication,
+  readMedication,
+  readMedications,
+  writeMedication,
+} from './medicationRepository';
 import { type Medication, type MedicationInput, medicationInputSchema } from './medicationSchema';
 
 export async function assertCanActivateMedication(tx: SqlExecutor): Promise<void> {
@@ -19,7 +24,11 @@ export async function assertCanActivateMedication(tx: SqlExecutor): Promise<void
   }
 }
 
-async function assertEntitled(tx: SqlExecutor, input: MedicationInput, previous: Medication | null) {
+async function assertEntitled(
+  tx: SqlExecutor,
+  input: MedicationInput,
+  previous: Medication | null,
+) {
   const feature = findPaidFeature(input, previous);
   if (feature && !(await readSettings(tx)).plus) {
     throw new PlusRequiredError(feature);
@@ -77,7 +86,10 @@ export async function writeMedicationEdit(
   if (isRuleChanged || latest.repeatMinutes !== repeatMinutes || latest.repeatMax !== repeatMax) {
     // A change to the repeats alone must not bring forward a rule that starts later.
     const chosenStart = startsOn ? getStartOfDay(startsOn) : now.dateTime;
-    const effectiveFrom = getLater(now.dateTime, isRuleChanged ? chosenStart : latest.effectiveFrom);
+    const effectiveFrom = getLater(
+      now.dateTime,
+      isRuleChanged ? chosenStart : latest.effectiveFrom,
+    );
     await appendRevision(
       tx,
       { ...latest, rule, repeatMinutes, repeatMax, effectiveFrom },

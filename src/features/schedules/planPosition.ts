@@ -3,7 +3,11 @@ import type { LocalDate } from '../../shared/datetime/types';
 import type { CycleSpec, Phase, ScheduleRule } from './scheduleSchema';
 
 /** `day` counts from 1 within a part of the plan that is `dayCount` days long. */
-export type CyclePosition = { kind: 'active' | CycleSpec['pauseKind']; day: number; dayCount: number };
+export type CyclePosition = {
+  kind: 'active' | CycleSpec['pauseKind'];
+  day: number;
+  dayCount: number;
+};
 
 export type PhasePosition = {
   kind: 'phase';

@@ -76,7 +76,10 @@ export function* iterateSlots(
     const lastDate = getEarlier(getLastDate(rule) ?? MAX_DATE, getDatePart(segment.until));
     let from = getLater(getDatePart(getLater(start, effectiveFrom)), rule.startDate);
     for (; from <= lastDate; from = addDays(from, SEARCH_STEP_DAYS)) {
-      const slots = generateSegmentSlots(segment, { from, to: addDays(from, SEARCH_STEP_DAYS - 1) });
+      const slots = generateSegmentSlots(segment, {
+        from,
+        to: addDays(from, SEARCH_STEP_DAYS - 1),
+      });
       yield* slots.filter(slot => getSlotDateTime(slot) >= start);
     }
   }

@@ -9,6 +9,12 @@ import {
 import { rootReducer } from '../../shared/store/rootReducer';
 import { type AppThunk, commitChange, type RootState } from '../../shared/store/thunk';
 
+declare module '../../shared/store/rootReducer' {
+  interface InjectedState {
+    settings: Settings;
+  }
+}
+
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,

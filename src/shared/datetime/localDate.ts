@@ -20,7 +20,10 @@ export function toEpochDay(date: LocalDate): number {
 }
 
 export function fromEpochDay(epochDay: number): LocalDate {
-  return moment.utc(epochDay * MS_PER_DAY).toISOString().slice(0, 10);
+  return moment
+    .utc(epochDay * MS_PER_DAY)
+    .toISOString()
+    .slice(0, 10);
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -5,6 +5,12 @@ import { type ClockReading, createClockReading } from '../datetime/clockReading'
 import type { LocalDate } from '../datetime/types';
 import { rootReducer } from './rootReducer';
 
+declare module './rootReducer' {
+  interface InjectedState {
+    clock: ClockReading;
+  }
+}
+
 const clockSlice = createSlice({
   name: 'clock',
   initialState: createClockReading(0, 'UTC'),

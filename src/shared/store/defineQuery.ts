@@ -43,7 +43,10 @@ export function defineQuery<Data, Argument = void>(
 
   return function useQuery(argument) {
     const { data, isError, refetch } = endpoint.useQuery(argument, {
-      selectFromResult: result => ({ data: result.currentData, isError: 'error' in result && result.error !== undefined }),
+      selectFromResult: result => ({
+        data: result.currentData,
+        isError: 'error' in result && result.error !== undefined,
+      }),
     });
     return { data: data as Data | undefined, isError, retry: refetch };
   };

@@ -1,0 +1,3 @@
+import type { Scenario } from './seedMedication';
+
+export const historyScenarios = {} satisfies Record<string, Scenario>;

@@ -1,0 +1,3 @@
+import type { Scenario } from './seedMedication';
+
+export const supplyScenarios = {} satisfies Record<string, Scenario>;

@@ -1,0 +1,3 @@
+import type { Scenario } from './seedMedication';
+
+export const syncScenarios = {} satisfies Record<string, Scenario>;

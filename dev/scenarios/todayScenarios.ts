@@ -1,0 +1,3 @@
+import type { Scenario } from './seedMedication';
+
+export const todayScenarios = {} satisfies Record<string, Scenario>;

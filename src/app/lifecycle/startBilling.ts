@@ -1,0 +1,3 @@
+import type { StartFeature } from './RuntimeContext';
+
+export const startBilling: StartFeature = () => [];

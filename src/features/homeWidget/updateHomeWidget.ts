@@ -1,0 +1,5 @@
+import type { AppThunk } from '../../shared/store/thunk';
+
+export function updateHomeWidget(): AppThunk {
+  return async () => {};
+}

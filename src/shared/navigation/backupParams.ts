@@ -1,0 +1,4 @@
+export type BackupParamList = {
+  Backup: undefined;
+  RestoreBackup: undefined;
+};

@@ -1,0 +1,4 @@
+export type HistoryParamList = {
+  MissedReview: undefined;
+  MedicationDetail: { medicationId: string };
+};

@@ -1,0 +1,3 @@
+export type HomeWidgetParamList = {
+  HomeWidget: undefined;
+};

@@ -1,0 +1,4 @@
+export type ReminderParamList = {
+  ReminderCheck: undefined;
+  DefaultSound: undefined;
+};

@@ -1,0 +1,3 @@
+export type SupplyParamList = {
+  Supply: { medicationId: string };
+};
