@@ -1,0 +1,7 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { FlagStorage } from '../shared/services/FlagStorage';
+
+export function createFlagStorage(): FlagStorage {
+  return createAsyncStorage('flags');
+}
