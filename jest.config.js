@@ -16,6 +16,7 @@ const TRANSPILED_PACKAGES = [
   '@scure',
   'uuid',
 ];
+const transform = { '\\.(m?js|tsx?)$': '<rootDir>/dev/jest/transformer.js' };
 const transformIgnorePatterns = [`node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`];
 
 // Rules, SQL and thunks do not import React Native, so they run once, without its preset.
@@ -24,6 +25,7 @@ const logicProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.{ts,js}'],
   testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+  transform,
   transformIgnorePatterns,
 };
 
@@ -35,7 +37,7 @@ const createPlatformProject = platform => ({
   resolver: './dev/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./dev/jest/setup.js'],
-  transform: { '^.+\\.mjs$': 'babel-jest' },
+  transform,
   transformIgnorePatterns,
 });
 

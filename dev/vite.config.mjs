@@ -1,7 +1,9 @@
+import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
-import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+
+const { compileWorklets } = createRequire(import.meta.url)('./compileWorklets');
 
 const DEFAULT_SERVER_ADDRESS = '127.0.0.1:8080';
 
@@ -9,29 +11,6 @@ const DEFAULT_SERVER_ADDRESS = '127.0.0.1:8080';
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
 const resolvePath = relativePath => fileURLToPath(new URL(relativePath, import.meta.url));
-
-/** Reanimated reads the closure of each worklet, which only its Babel plugin records. */
-const compileWorklets = {
-  name: 'compile-worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: { include: /\.[jt]sx?$/, exclude: /\/\.cache\// },
-      code: /from ['"]react-native-(reanimated|worklets)['"]|['"]worklet['"]/,
-    },
-    async handler(source, filename) {
-      const { code, map } = await transformAsync(source, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-      });
-      return { code, map };
-    },
-  },
-};
 
 function createServerProxy() {
   // A Go listen address can omit the host.
@@ -59,5 +38,6 @@ export default defineConfig({
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
   },
 });

@@ -1,0 +1,34 @@
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
+import { createFakeFlagStorage } from '../../fakes/createFakeFlagStorage';
+import { createFakeKeychain } from '../../fakes/createFakeKeychain';
+import { createFakeLogger } from '../../fakes/createFakeLogger';
+import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
+import { createSqlJsDatabase } from '../../fakes/createSqlJsDatabase';
+import type { PreviewParams } from '../previewParams';
+import { createLocalStore } from './browserStorage';
+import { createBrowserFiles } from './createBrowserFiles';
+import { createBrowserSoundPlayer } from './createBrowserSoundPlayer';
+import { createPreviewClock } from './createPreviewClock';
+import { createPreviewDisplay } from './createPreviewDisplay';
+
+export function createPreviewServices(params: PreviewParams): FakeServices {
+  const { scenario, platform, locale = navigator.language } = params;
+  const createStore = (namespace: string) => (scenario ? new Map() : createLocalStore(namespace));
+
+  const services = createFakeServices({
+    platform,
+    locale,
+    permission: scenario ? 'granted' : 'undetermined',
+    clock: createPreviewClock(params),
+    database: createSqlJsDatabase({ loadSqlJs: () => initSqlJs({ locateFile: () => sqlWasmUrl }) }),
+    display: createPreviewDisplay(params),
+    files: createBrowserFiles(),
+    flags: createFakeFlagStorage(createStore('flags')),
+    keychain: createFakeKeychain(createStore('keychain')),
+    logger: createFakeLogger(({ operation, error }) => console.info(`[${operation}]`, error)),
+    soundPlayer: createBrowserSoundPlayer(),
+  });
+  return { ...services, appInfo: { ...services.appInfo, defaultSyncUrl: location.origin } };
+}

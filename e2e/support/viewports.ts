@@ -1,0 +1,4 @@
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+/** Wide enough for the control panel. */
+export const DESKTOP_VIEWPORT = { width: 1320, height: 960 };
