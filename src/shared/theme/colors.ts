@@ -8,6 +8,8 @@ const lightColors = {
   track: '#E8E7F2',
   /** The selected segment, which sits on `track`. */
   thumb: '#FFFFFF',
+  /** A panel inside a card. */
+  well: '#F4F8FE',
   textPrimary: '#1D1A49',
   textSecondary: '#67648E',
   icon: '#8987AF',
@@ -53,6 +55,7 @@ const darkColors: Colors = {
   fill: '#29274B',
   track: '#353359',
   thumb: '#1D1B3A',
+  well: '#252448',
   textPrimary: '#F1F0F9',
   textSecondary: '#A2A0BF',
   icon: '#A2A0BF',
@@ -79,3 +82,6 @@ export const colorsByScheme: Record<ColorScheme, Colors> = {
   light: lightColors,
   dark: darkColors,
 };
+
+/** The highest opacity of a progress color over `well` that keeps text on it readable. */
+export const wellFillOpacities: Record<ColorScheme, number> = { light: 0.09, dark: 0.14 };

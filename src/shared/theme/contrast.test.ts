@@ -1,5 +1,5 @@
 import { avatarHues, avatarOpacity } from './avatarHues';
-import { colorsByScheme } from './colors';
+import { colorsByScheme, wellFillOpacities } from './colors';
 import { gradientsByScheme } from './gradients';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -33,7 +33,7 @@ const NEUTRAL_TEXTS = ['textPrimary', 'textSecondary'];
 const MARKS = ['successMark', 'warningMark', 'errorMark'];
 
 const TEXT_PAIRS = [
-  ...combinePairs([...NEUTRAL_TEXTS, ...STATUSES], ['surface', 'background', 'fill']),
+  ...combinePairs([...NEUTRAL_TEXTS, ...STATUSES], ['surface', 'background', 'fill', 'well']),
   ...combinePairs(NEUTRAL_TEXTS, ['track', ...STATUSES.map(status => `${status}Tint`)]),
   ...STATUSES.map(status => [status, `${status}Tint`]),
   ...combinePairs(['onAccent'], ['accentFill', 'errorFill']),
@@ -74,6 +74,15 @@ describe.each(['light', 'dark'])('%s theme', scheme => {
     expect(getContrast(colors.onGradient, parseColor(stop))).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,
     );
+  });
+
+  it.each(STATUSES)('text on a well filled with %s meets AA', status => {
+    const fill = status === 'accent' ? colors.accentFill : colors[`${status}Mark`];
+    const background = blendColor(fill, parseColor(colors.well), wellFillOpacities[scheme]);
+    const contrasts = [colors.textSecondary, colors[status]].map(text =>
+      getContrast(text, background),
+    );
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   it.each(avatarHues)('initials on avatar hue $base meet AA', hue => {

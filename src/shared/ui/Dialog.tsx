@@ -62,6 +62,7 @@ export function Dialog({
         >
           <ScrollView
             bounces={false}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

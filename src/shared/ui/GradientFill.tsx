@@ -9,6 +9,7 @@ const DIRECTIONS = {
   header: { x1: 0, y1: 0, x2: 1, y2: 1 },
   hero: { x1: 0, y1: 1, x2: 1, y2: 0 },
   button: { x1: 0, y1: 0, x2: 1, y2: 0 },
+  statusBar: { x1: 0, y1: 0, x2: 1, y2: 0 },
 } satisfies Record<GradientName, object>;
 
 /** Fills its parent with a gradient. A parent with rounded corners needs `overflow: 'hidden'`. */

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../theme/useTheme';
 import { type Tone, toneColorNames } from './tones';
@@ -12,12 +12,24 @@ export function Logo({ size = 24, tone = 'onGradient' }: LogoProps) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 120 120" fill="none">
-        <Circle cx={60} cy={60} r={54} stroke={color} strokeOpacity={0.35} strokeWidth={11} />
-        <Path d="M60 6a54 54 0 1 1-54 54" stroke={color} strokeWidth={11} strokeLinecap="round" />
-        <G transform="rotate(45 60 60)">
-          <Rect x={47} y={29} width={26} height={62} rx={13} stroke={color} strokeWidth={7} />
-          <Path d="M47 60h26v18a13 13 0 0 1-26 0z" fill={color} />
-        </G>
+        <Path
+          d="M5.5 60A54.5 54.5 0 0 1 60 5.5"
+          stroke={color}
+          strokeOpacity={0.35}
+          strokeWidth={11}
+        />
+        <Path
+          d="M60 5.5A54.5 54.5 0 1 1 5.5 60"
+          stroke={color}
+          strokeWidth={11}
+          strokeLinecap="round"
+        />
+        <Path
+          d="M42 44H78A16 16 0 0 1 78 76H42A16 16 0 0 1 42 44ZM60 50.5V69.5H78A9.5 9.5 0 0 0 78 50.5Z"
+          fill={color}
+          fillRule="evenodd"
+          transform="rotate(-45 60 60)"
+        />
       </Svg>
     </View>
   );

@@ -2,6 +2,7 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
+import { wellFillOpacities } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -20,7 +21,8 @@ type ProgressPillProps = {
 /** A labeled figure whose background fills in proportion to `progress`. */
 export function ProgressPill({ label, value, progress, tone = 'accent' }: ProgressPillProps) {
   const styles = useStyles();
-  const color = useTheme().colors[markColorNames[tone]];
+  const { colors, colorScheme } = useTheme();
+  const color = colors[markColorNames[tone]];
   const gradientId = useId();
 
   return (
@@ -30,7 +32,7 @@ export function ProgressPill({ label, value, progress, tone = 'accent' }: Progre
           <Defs>
             <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={0}>
               <Stop offset={0} stopColor={color} stopOpacity={0.03} />
-              <Stop offset={1} stopColor={color} stopOpacity={0.14} />
+              <Stop offset={1} stopColor={color} stopOpacity={wellFillOpacities[colorScheme]} />
             </LinearGradient>
           </Defs>
           <Rect width={clampProgress(progress) * 100} height={100} fill={`url(#${gradientId})`} />
@@ -52,7 +54,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: 20,
-    backgroundColor: colors.background,
+    backgroundColor: colors.well,
     overflow: 'hidden',
   },
   drawing: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },

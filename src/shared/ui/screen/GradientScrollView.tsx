@@ -16,6 +16,7 @@ export function GradientScrollView(
       <ScrollView
         {...props}
         bounces={false}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.md)}

@@ -8,9 +8,10 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/metrics';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { GradientFill } from '../GradientFill';
-import { IconButton } from '../IconButton';
+import { Icon } from '../Icon';
 import { Logo } from '../Logo';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { GradientScrollView } from './GradientScrollView';
 
 type HeroLayoutProps = PropsWithChildren<{
@@ -63,13 +64,15 @@ export function HeroLayout({
       </GradientScrollView>
       {!isLargeText && footerView}
       {onClose && (
-        <IconButton
-          icon={X}
-          tone="onGradient"
-          accessibilityLabel={t('close')}
+        <Touchable
+          aria-label={t('close')}
           onPress={onClose}
-          style={[styles.close, { top: insets.top + spacing.sm }]}
-        />
+          style={[styles.close, { top: insets.top + spacing.xs }]}
+        >
+          <View style={styles.closeCircle}>
+            <Icon icon={X} tone="onGradient" size={20} />
+          </View>
+        </Touchable>
       )}
     </View>
   );
@@ -98,5 +101,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
-  close: { position: 'absolute', right: spacing.gutter, backgroundColor: colors.backdrop },
+  close: {
+    position: 'absolute',
+    right: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // Dark enough to stay visible when the card scrolls beneath it.
+  closeCircle: { padding: 6, borderRadius: radii.full, backgroundColor: colors.backdrop },
 }));

@@ -61,6 +61,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.scrollContent,

@@ -14,7 +14,7 @@ export function StatusBarCover({ isVisible }: { isVisible: boolean }) {
 
   return (
     <Animated.View style={[styles.cover, { height: insets.top }, opacityStyle]}>
-      <GradientFill name="header" />
+      <GradientFill name="statusBar" />
     </Animated.View>
   );
 }

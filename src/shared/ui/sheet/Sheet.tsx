@@ -74,7 +74,7 @@ export function Sheet({
         handleComponent={SheetHandle}
         onClose={controller.close}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
           <View style={{ paddingBottom: insets.bottom + spacing.lg }}>
             {title ? (
               <View style={styles.header}>
