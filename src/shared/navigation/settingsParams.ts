@@ -12,4 +12,5 @@ export type SettingsParamList = {
   Paywall: { feature: PaidFeature } | undefined;
   CsvExport: undefined;
   Disclaimer: undefined;
+  Privacy: undefined;
 };

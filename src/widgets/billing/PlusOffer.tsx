@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { FREE_MEDICATION_LIMIT } from '../../features/medications/freeTier';
+import type { PaidFeature } from '../../shared/navigation/settingsParams';
+import { HeroLayout } from '../../shared/ui/screen/HeroLayout';
+import { PaidFeatureList } from './PaidFeatureList';
+import { ProductPicker } from './ProductPicker';
+import { PurchaseActions } from './PurchaseActions';
+import { PurchaseTerms } from './PurchaseTerms';
+import { usePurchaseFlow } from './usePurchaseFlow';
+
+export function PlusOffer({ feature, onClose }: { feature?: PaidFeature; onClose(): void }) {
+  const { t } = useTranslation('billing');
+  const flow = usePurchaseFlow();
+
+  return (
+    <HeroLayout
+      isCompact
+      title={t('title')}
+      subtitle={t(`subtitle.${feature ?? 'default'}`, { limit: FREE_MEDICATION_LIMIT })}
+      onClose={onClose}
+      footer={<PurchaseActions flow={flow} onClose={onClose} />}
+    >
+      <PaidFeatureList leadingFeature={feature ?? 'medications'} />
+      <ProductPicker flow={flow} />
+      {!flow.loadErrorCode && <PurchaseTerms />}
+    </HeroLayout>
+  );
+}

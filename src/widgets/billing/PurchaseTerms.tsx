@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../shared/ui/Button';
+import { Text } from '../../shared/ui/Text';
+import { useOpenUrl } from './useOpenUrl';
+
+const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
+
+/** What the App Store requires beside an auto-renewable subscription. */
+export function PurchaseTerms() {
+  const { t } = useTranslation('billing');
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+
+  return (
+    <View>
+      <Text variant="caption" tone="secondary" isCentered>
+        {t('renewalTerms')}
+      </Text>
+      <View style={styles.links}>
+        <Button
+          variant="text"
+          isCompact
+          label={t('termsOfUse')}
+          onPress={() => openUrl(STANDARD_EULA_URL)}
+        />
+        <Button
+          variant="text"
+          isCompact
+          label={t('privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});
