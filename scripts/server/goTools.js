@@ -1,4 +1,5 @@
 const { execFile } = require('node:child_process');
+const fs = require('node:fs/promises');
 const path = require('node:path');
 const { promisify } = require('node:util');
 
@@ -22,16 +23,22 @@ async function runCommand(command, args) {
   }
 }
 
-/** Builds the server and the database tool. Go leaves an up-to-date binary in place. */
+/**
+ * Builds the server and the database tool. They are renamed into place, so that parallel test
+ * workers never execute a partly written binary.
+ */
 async function buildBinaries() {
-  await runCommand('go', [
-    'build',
-    '-buildvcs=false',
-    '-o',
-    BINARY_DIRECTORY + path.sep,
-    './cmd/doseday-server',
-    './cmd/doseday-devdb',
-  ]);
+  await fs.mkdir(BINARY_DIRECTORY, { recursive: true });
+  const outputDirectory = await fs.mkdtemp(path.join(BINARY_DIRECTORY, 'build-'));
+  try {
+    const packages = ['./cmd/doseday-server', './cmd/doseday-devdb'];
+    await runCommand('go', ['build', '-buildvcs=false', '-o', outputDirectory, ...packages]);
+    for (const name of await fs.readdir(outputDirectory)) {
+      await fs.rename(path.join(outputDirectory, name), path.join(BINARY_DIRECTORY, name));
+    }
+  } finally {
+    await fs.rm(outputDirectory, { recursive: true });
+  }
 }
 
 /** Runs doseday-devdb, which `buildBinaries` must have built, and resolves with its output. */

@@ -7,6 +7,8 @@ const { SERVER_BINARY, buildBinaries, runDatabaseTool } = require('./goTools');
 // Tests create stores and send requests faster than any device, all from one address.
 const DEFAULT_SETTINGS = { NEW_STORES_PER_HOUR: '1000000', REQUEST_BURST: '1000000' };
 
+let buildPromise;
+
 /** Starts a server process and resolves once it listens. */
 async function startProcess(settings) {
   const child = spawn(SERVER_BINARY, {
@@ -43,7 +45,8 @@ async function startProcess(settings) {
  * `startTestServer.d.ts` documents the result.
  */
 async function startTestServer({ env = {} } = {}) {
-  await buildBinaries();
+  buildPromise ??= buildBinaries();
+  await buildPromise;
   const database = JSON.parse(await runDatabaseTool('create-temporary'));
   const dropDatabase = () => runDatabaseTool('drop-temporary', database.name);
   const settings = { ...DEFAULT_SETTINGS, ...env, DATABASE_URL: database.url };

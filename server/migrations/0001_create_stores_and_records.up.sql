@@ -27,4 +27,4 @@ ALTER TABLE records ALTER COLUMN payload SET STORAGE EXTERNAL;
 -- The predicate holds for every row. It limits the index to queries that state it: a store that is
 -- absent from the statistics is estimated at one row, so the planner would otherwise be free to
 -- serve a lookup by id by scanning that store's whole range of this index.
-CREATE UNIQUE INDEX records_store_id_revision_key ON records (store_id, revision) WHERE revision > 0;
+CREATE INDEX records_store_id_revision_idx ON records (store_id, revision) WHERE revision > 0;

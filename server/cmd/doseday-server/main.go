@@ -58,10 +58,7 @@ func runCommand(selected command) error {
 
 	connectCtx, cancel := context.WithTimeout(ctx, connectTimeout)
 	defer cancel()
-	database, err := storage.Open(connectCtx, settings.DatabaseURL, storage.Quota{
-		MaxRecords: int64(settings.Limits.MaxStoreRecords),
-		MaxBytes:   int64(settings.Limits.MaxStoreBytes),
-	})
+	database, err := storage.Open(connectCtx, settings.DatabaseURL, settings.Limits.StoreQuota)
 	if err != nil {
 		return fmt.Errorf("cannot open the database at DATABASE_URL. Start PostgreSQL, or set DATABASE_URL "+
 			"to an existing database, such as postgres://USER:PASSWORD@HOST:5432/doseday.\nCause: %w", err)

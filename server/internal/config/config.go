@@ -8,6 +8,8 @@ import (
 	"net/netip"
 	"strconv"
 	"strings"
+
+	"doseday/server/internal/storage"
 )
 
 // Config is the complete, validated configuration.
@@ -24,8 +26,7 @@ type Limits struct {
 	MaxBatchRecords      int
 	MaxPayloadBytes      int
 	MaxRequestBytes      int
-	MaxStoreRecords      int
-	MaxStoreBytes        int
+	StoreQuota           storage.Quota
 	RequestsPerSecond    int
 	RequestBurst         int
 	NewStoresPerHour     int
@@ -69,8 +70,8 @@ func loadLimits(getenv func(name string) string) (Limits, error) {
 		{"MAX_BATCH_RECORDS", &limits.MaxBatchRecords, 500},
 		{"MAX_PAYLOAD_BYTES", &limits.MaxPayloadBytes, 16 << 10},
 		{"MAX_REQUEST_BYTES", &limits.MaxRequestBytes, 12 << 20},
-		{"MAX_STORE_RECORDS", &limits.MaxStoreRecords, 1_000_000},
-		{"MAX_STORE_BYTES", &limits.MaxStoreBytes, 1 << 30},
+		{"MAX_STORE_RECORDS", &limits.StoreQuota.MaxRecords, 1_000_000},
+		{"MAX_STORE_BYTES", &limits.StoreQuota.MaxBytes, 1 << 30},
 		{"REQUESTS_PER_SECOND", &limits.RequestsPerSecond, 50},
 		{"REQUEST_BURST", &limits.RequestBurst, 500},
 		{"NEW_STORES_PER_HOUR", &limits.NewStoresPerHour, 60},

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bufio"
 	"errors"
 	"fmt"
 	"io"
@@ -21,6 +22,7 @@ import (
 const (
 	timestampLayout = "2006-01-02T15:04:05.000Z07:00"
 	maxTypeLength   = 64
+	readBufferBytes = 64 << 10
 )
 
 // wireRecord is the JSON form of a record. ID, Type and UpdatedAt are the associated data of the
@@ -59,7 +61,7 @@ func formatTimestamp(instant time.Time) string {
 // decodeRecords validates a push body as a stream and stops at the first fault, so limits bound its
 // memory. Every error is a *problem.
 func decodeRecords(body io.Reader, limits config.Limits) ([]storage.Record, error) {
-	decoder := jsontext.NewDecoder(body, json.RejectUnknownMembers(true))
+	decoder := jsontext.NewDecoder(bufio.NewReaderSize(body, readBufferBytes), json.RejectUnknownMembers(true))
 	token, err := decoder.ReadToken()
 	if err != nil {
 		return nil, convertReadError(err, "records")

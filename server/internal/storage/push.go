@@ -75,7 +75,7 @@ func loadStoredVersions(ctx context.Context, tx pgx.Tx, storeID int64, records [
 }
 
 func computeChanges(records []Record, versions map[uuid.UUID]storedVersion) changeSet {
-	var changes changeSet
+	changes := changeSet{inserts: make([]Record, 0, len(records)-len(versions))}
 	for _, record := range records {
 		stored, found := versions[record.ID]
 		switch {

@@ -25,10 +25,9 @@ type Process struct {
 
 // Build compiles the server into outputDirectory and returns the path of the binary. The working
 // directory must be inside the Go module.
-func Build(outputDirectory string, buildFlags ...string) (string, error) {
+func Build(outputDirectory string) (string, error) {
 	binaryPath := filepath.Join(outputDirectory, "doseday-server")
-	args := append([]string{"build", "-buildvcs=false", "-o", binaryPath}, buildFlags...)
-	output, err := exec.Command("go", append(args, "doseday/server/cmd/doseday-server")...).CombinedOutput()
+	output, err := exec.Command("go", "build", "-buildvcs=false", "-o", binaryPath, "doseday/server/cmd/doseday-server").CombinedOutput()
 	if err != nil {
 		return "", fmt.Errorf("build server: %w\n%s", err, output)
 	}
