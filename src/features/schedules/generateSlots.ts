@@ -1,9 +1,9 @@
 import {
-  fromEpochDay,
+  countDaysBetween,
   getEarlier,
   getLater,
   getWeekday,
-  toEpochDay,
+  listDates,
 } from '../../shared/datetime/localDate';
 import type { DateRange, LocalDate, LocalTime } from '../../shared/datetime/types';
 import { getCyclePosition, getPhasePosition } from './planPosition';
@@ -49,24 +49,22 @@ export function getTimeAmounts(rule: ScheduleRule): Record<LocalTime, number> | 
 
 /** The slots of one rule in `range`, sorted by date and time. */
 export function generateSlots(rule: ScheduleRule, range: DateRange): Slot[] {
-  const startDay = toEpochDay(rule.startDate);
-  const startWeekday = getWeekday(rule.startDate);
-  const firstDay = toEpochDay(getLater(range.from, rule.startDate));
-  const lastDay = toEpochDay(getEarlier(range.to, rule.endDate ?? range.to));
+  const from = getLater(range.from, rule.startDate);
+  const to = getEarlier(range.to, rule.endDate ?? range.to);
+  const firstOffset = countDaysBetween(rule.startDate, from);
+  const firstWeekday = getWeekday(from);
   const times = [...rule.times].sort();
   const timeAmounts = getTimeAmounts(rule);
 
   const slots: Slot[] = [];
-  for (let epochDay = firstDay; epochDay <= lastDay; epochDay++) {
-    const dayOffset = epochDay - startDay;
-    const plan = getDayPlan(rule, dayOffset, (startWeekday + dayOffset) % 7);
+  listDates({ from, to }).forEach((date, index) => {
+    const plan = getDayPlan(rule, firstOffset + index, (firstWeekday + index) % 7);
     if (plan) {
-      const date = fromEpochDay(epochDay);
       for (const time of times) {
         const amount = timeAmounts?.[time] ?? plan.amount;
         slots.push({ date, time, amount, unit: rule.unit, placebo: plan.placebo });
       }
     }
-  }
+  });
   return slots;
 }

@@ -4,6 +4,8 @@ import type { DateRange, LocalDate } from './types';
 
 const MS_PER_DAY = 86_400_000;
 
+const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, '0'));
+
 /** Later than every real date. It ends a range that has no upper bound. */
 export const MAX_DATE: LocalDate = '9999-12-31';
 
@@ -49,10 +51,19 @@ export function getMonthRange(date: LocalDate): DateRange {
   return { from, to: addDays(addMonths(from, 1), -1) };
 }
 
+/** Uses moment once a month rather than once a day, because slot generation depends on its speed. */
 export function listDates({ from, to }: DateRange): LocalDate[] {
-  const firstDay = toEpochDay(from);
-  const length = Math.max(0, toEpochDay(to) - firstDay + 1);
-  return Array.from({ length }, (_, offset) => fromEpochDay(firstDay + offset));
+  const dates: LocalDate[] = [];
+  const lastInstant = parseDate(to).valueOf();
+  const month = parseDate(from).date(1);
+  for (; month.valueOf() <= lastInstant; month.add(1, 'month')) {
+    const prefix = month.toISOString().slice(0, 8);
+    for (const day of DAYS_OF_MONTH.slice(0, month.daysInMonth())) {
+      dates.push(prefix + day);
+    }
+  }
+  const firstIndex = Number(from.slice(8)) - 1;
+  return dates.slice(firstIndex, firstIndex + Math.max(0, countDaysBetween(from, to) + 1));
 }
 
 /** Accepts two dates, two times or two date-times. */
