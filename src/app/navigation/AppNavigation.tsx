@@ -1,5 +1,5 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectIsOnboardingDone } from '../../features/settings/onboardingSlice';
@@ -10,6 +10,7 @@ import {
 import type { RootParamList } from '../../shared/navigation/routes';
 import { useAppDispatch } from '../../shared/store/thunk';
 import { useNavigationTheme } from '../../shared/theme/useNavigationTheme';
+import { ContentVisibilityContext } from '../../shared/ui/ContentVisibilityContext';
 import { RootNavigator } from './RootNavigator';
 
 /** The navigation container, which also follows requests from notifications and the widget. */
@@ -18,10 +19,11 @@ export function AppNavigation() {
   const navigation = useNavigationContainerRef<RootParamList>();
   const [isReady, setIsReady] = useState(false);
   const isOnboardingDone = useSelector(selectIsOnboardingDone);
+  const isUnlocked = useContext(ContentVisibilityContext);
   const request = useSelector(selectNavigationRequest);
 
   useEffect(() => {
-    if (!request || !isReady || !isOnboardingDone) {
+    if (!request || !isReady || !isOnboardingDone || !isUnlocked) {
       return;
     }
     dispatch(navigationRequestHandled());
@@ -30,7 +32,7 @@ export function AppNavigation() {
     } else {
       navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
     }
-  }, [dispatch, isOnboardingDone, isReady, navigation, request]);
+  }, [dispatch, isOnboardingDone, isReady, isUnlocked, navigation, request]);
 
   return (
     <NavigationContainer
