@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './e2e/support/findChromium';
+import { CHROMIUM_ARGS, findChromium } from './e2e/support/chromium';
 import { PREVIEW_PORT, SYNC_SERVER_ADDRESS } from './e2e/support/ports';
 import { PHONE_VIEWPORT } from './e2e/support/viewports';
 
@@ -19,7 +19,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

@@ -7,7 +7,6 @@ type Fixtures = { syncServer: Awaited<ReturnType<typeof startTestServer>> };
 /** Runs each test with the real sync server, on an empty database, behind the preview's proxy. */
 export const syncServerTest = baseTest.extend<Fixtures>({
   syncServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, runTest) => {
       const server = await startTestServer({ env: { LISTEN_ADDR: SYNC_SERVER_ADDRESS } });
       await runTest(server);
