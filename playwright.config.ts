@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_ARGS, findChromium } from './e2e/support/chromium';
-import { PREVIEW_PORT, SYNC_SERVER_ADDRESS } from './e2e/support/ports';
+import { PREVIEW_PORT, SYNC_SERVER_PORT } from './e2e/support/ports';
 import { PHONE_VIEWPORT } from './e2e/support/viewports';
 
 const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel warn';
@@ -31,6 +31,6 @@ export default defineConfig({
     command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS} --host 127.0.0.1 --port ${PREVIEW_PORT} --strictPort`,
     port: PREVIEW_PORT,
     timeout: 300_000,
-    env: { NODE_ENV: 'development', LISTEN_ADDR: SYNC_SERVER_ADDRESS },
+    env: { NODE_ENV: 'development', LISTEN_ADDR: `127.0.0.1:${SYNC_SERVER_PORT}` },
   },
 });

@@ -1,4 +1,5 @@
 import { openPreview, reloadPreview, setLocalTime } from '../support/preview';
+import { syncServerTest } from '../support/syncServerTest';
 import { expect, test } from '../support/test';
 import { DESKTOP_VIEWPORT } from '../support/viewports';
 
@@ -32,4 +33,8 @@ test('names an invalid URL parameter', async ({ page, consoleProblems }) => {
   await page.goto('/?theme=sepia');
   await expect(page.getByText('The preview did not start')).toContainText('theme');
   expect(consoleProblems.splice(0)).toEqual([expect.stringContaining('Invalid URL parameters')]);
+});
+
+syncServerTest('proxies requests to the sync server', async ({ request }) => {
+  await expect(await request.get('/healthz')).toBeOK();
 });

@@ -19,7 +19,11 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxFullPopup',
 ];
 
-export const CHROMIUM_ARGS = ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`];
+export const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
+];
 
 export function findChromium(): string {
   const executablePath =
