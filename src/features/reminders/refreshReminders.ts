@@ -1,5 +1,123 @@
+import { readClock } from '../../shared/datetime/clockReading';
+import type { Services } from '../../shared/services/Services';
 import type { AppThunk } from '../../shared/store/thunk';
+import { getFormatter } from '../localization/formatter';
+import { applyTriggers } from './applyTriggers';
+import { buildPauseNotice } from './buildNotices';
+import { configureNotifier } from './configureNotifier';
+import { flushOutbox } from './flushOutbox';
+import { planDisplayedChanges } from './planDisplayedChanges';
+import { type PlanInput, planReminders, type ReminderPlan } from './planReminders';
+import { readReminderSources } from './readReminderSources';
+import {
+  listDoseTriggerTimes,
+  type ReminderLedger,
+  storedLedger,
+  toOutboxEntries,
+} from './reminderLedger';
+import { remindersUpdated, selectReminders } from './remindersSlice';
 
+/** The clock is read after the OS's lists, so a trigger missing from them is never still ahead. */
+async function readSnapshot(
+  { notifier, database, clock }: Services,
+  cached: ReminderLedger | null,
+) {
+  const pending = await notifier.getPendingTriggers();
+  const displayed = await notifier.getDisplayedNotifications();
+  return database.transaction(async tx => {
+    const now = readClock(clock);
+    const persistedLedger = await storedLedger.read(tx);
+    const ledger = cached ?? persistedLedger;
+    const overdue = pending.filter(({ fireAt }) => fireAt <= now.instant);
+    const sources = await readReminderSources(tx, now, [
+      ...[...overdue, ...displayed].flatMap(({ eventIds }) => eventIds),
+      ...ledger.outbox.map(({ eventId }) => eventId),
+    ]);
+    return { ...sources, pending, displayed, ledger, persistedLedger };
+  });
+}
+
+async function updateDisplayed({ notifier }: Services, input: PlanInput, plan: ReminderPlan) {
+  const { dismissedIds, replacements } = planDisplayedChanges(input, plan);
+  const ids = [...dismissedIds, ...replacements.map(({ id }) => id)];
+  if (ids.length > 0) {
+    await notifier.dismissNotifications(ids);
+  }
+}
+
+/** Announces newly paused medications once it can. Resolves the ids that have been announced. */
+async function announcePause({ notifier, logger }: Services, input: PlanInput, isAllowed: boolean) {
+  const { pausedMedicationIds, ledger, defaultSound } = input;
+  const announcedIds = pausedMedicationIds.filter(id => ledger.pausedMedicationIds.includes(id));
+  if (!isAllowed || announcedIds.length === pausedMedicationIds.length) {
+    return announcedIds;
+  }
+  try {
+    await notifier.display(buildPauseNotice(pausedMedicationIds.length, defaultSound));
+    return pausedMedicationIds;
+  } catch (error) {
+    logger.logError('display pause notice', error);
+    return announcedIds;
+  }
+}
+
+/** Resolves the ledger when it differs from the stored copy. */
+function synchronizeNotifier(): AppThunk<ReminderLedger | null> {
+  return async (dispatch, getState, services) => {
+    const { notifier, lifecycle, locale, logger, clock } = services;
+    const permission = await notifier.permission();
+    const restrictions = await notifier.getRestrictions();
+    dispatch(remindersUpdated({ access: { ...restrictions, permission } }));
+    await dispatch(configureNotifier());
+
+    const state = selectReminders(getState());
+    const { persistedLedger, ...snapshot } = await readSnapshot(services, state.ledger);
+    // Each of these can invalidate an alarm without removing its trigger from the OS's list.
+    const alarmConditions = [permission, restrictions.exactAlarms, snapshot.now.timeZone].join();
+    const input: PlanInput = {
+      ...snapshot,
+      areAlarmsIntact: state.alarmConditions === alarmConditions,
+      isAppActive: lifecycle.getState() === 'active',
+      formatter: getFormatter(locale),
+    };
+    const plan = planReminders(input);
+
+    await updateDisplayed(services, input, plan).catch(error =>
+      logger.logError('update displayed notifications', error),
+    );
+    const { missing, isComplete } = await applyTriggers(services, plan.triggers, input);
+    const outbox = [...plan.ledger.outbox, ...missing.flatMap(toOutboxEntries)];
+    const missingIds = missing.map(({ id }) => id);
+    const ledger: ReminderLedger = {
+      ...plan.ledger,
+      scheduledTimes: listDoseTriggerTimes(plan.triggers),
+      outbox: await flushOutbox(services, outbox, plan.doses),
+      pausedMedicationIds: await announcePause(services, input, permission === 'granted'),
+      supplyNoticeTimes: Object.fromEntries(
+        Object.entries(plan.ledger.supplyNoticeTimes).filter(([id]) => !missingIds.includes(id)),
+      ),
+    };
+    dispatch(
+      remindersUpdated({
+        ledger,
+        alarmConditions: isComplete || input.areAlarmsIntact ? alarmConditions : null,
+        scheduledThrough: plan.scheduledThrough,
+        hasSchedulingFailed: missing.some(({ fireAt }) => fireAt > clock.getNow()),
+      }),
+    );
+    return JSON.stringify(ledger) === JSON.stringify(persistedLedger) ? null : ledger;
+  };
+}
+
+/** Brings the OS's pending and displayed notifications in line with the database and the clock. */
 export function refreshReminders(): AppThunk {
-  return async () => {};
+  return async (dispatch, _getState, { database }) => {
+    const changedLedger = await dispatch(synchronizeNotifier()).catch(error => {
+      dispatch(remindersUpdated({ hasSchedulingFailed: true }));
+      throw error;
+    });
+    if (changedLedger) {
+      await storedLedger.write(database, changedLedger);
+    }
+  };
 }

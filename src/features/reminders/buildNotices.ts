@@ -1,0 +1,45 @@
+import type { NotificationContent, Trigger } from '../../shared/services/Notifier';
+import type { SoundId } from '../../shared/sounds/soundIds';
+import { i18n } from '../localization/i18n';
+
+// A notice is a notification without action buttons.
+
+export const PAUSE_NOTICE_ID = 'pause';
+export const TEST_NOTICE_ID = 'test';
+export const TOP_UP_ID_PREFIX = 'topUp-';
+export const UNSAVED_ID_PREFIX = 'unsaved-';
+
+export function buildNotice(
+  id: string,
+  text: Pick<NotificationContent, 'title' | 'body'>,
+  sound: SoundId,
+): NotificationContent {
+  return { id, ...text, sound, category: 'notice', eventIds: [] };
+}
+
+function getNoticeText(name: 'topUp' | 'unsaved' | 'test') {
+  return {
+    title: i18n.t(`reminders:notice.${name}Title`),
+    body: i18n.t(`reminders:notice.${name}Body`),
+  };
+}
+
+export function buildTopUpTrigger(fireAt: number, sound: SoundId): Trigger {
+  const notice = buildNotice(`${TOP_UP_ID_PREFIX}${fireAt}`, getNoticeText('topUp'), sound);
+  return { ...notice, fireAt, followUpEventIds: [] };
+}
+
+export function buildPauseNotice(medicationCount: number, sound: SoundId): NotificationContent {
+  const title = i18n.t('reminders:notice.pauseTitle', { count: medicationCount });
+  return buildNotice(PAUSE_NOTICE_ID, { title, body: i18n.t('reminders:notice.pauseBody') }, sound);
+}
+
+/** Needs no database, and names no medication. Tapping it opens the doses of `source`. */
+export function buildUnsavedNotice(source: NotificationContent): NotificationContent {
+  const id = `${UNSAVED_ID_PREFIX}${source.id}`;
+  return { ...buildNotice(id, getNoticeText('unsaved'), source.sound), eventIds: source.eventIds };
+}
+
+export function buildTestNotice(sound: SoundId): NotificationContent {
+  return buildNotice(TEST_NOTICE_ID, getNoticeText('test'), sound);
+}

@@ -1,0 +1,115 @@
+import { resolveDateTime } from '../../shared/datetime/resolveInstant';
+import type { LocalDateTime } from '../../shared/datetime/types';
+import type { NotificationContent, Trigger } from '../../shared/services/Notifier';
+import { isConfirmed } from '../doses/doseEvent';
+import type { Formatter } from '../localization/formatter';
+import { buildDoseNotification, isSameContent } from './buildDoseNotification';
+import { buildTopUpTrigger } from './buildNotices';
+import { buildDoseTrigger } from './buildDoseTrigger';
+import { parseDoseNotificationId } from './notificationId';
+import { projectReminderDoses } from './projectReminderDoses';
+import type { ReminderSources } from './readReminderSources';
+import { type DosesById, findDoses, type StoredReminderDose } from './reminderDose';
+import {
+  recordDeliveries,
+  recordZoneChange,
+  type ReminderLedger,
+  toOutboxEntries,
+} from './reminderLedger';
+import { selectTriggerTimes, TRIGGER_BUDGET } from './selectTriggerTimes';
+
+export type PlanInput = ReminderSources & {
+  ledger: ReminderLedger;
+  pending: readonly Trigger[];
+  displayed: readonly NotificationContent[];
+  /** False after a cold start, when a listed trigger can have lost its alarm. */
+  areAlarmsIntact: boolean;
+  isAppActive: boolean;
+  formatter: Formatter;
+};
+
+export type ReminderPlan = {
+  /** Every trigger that should exist, in chronological order. Overdue ones are already pending. */
+  triggers: Trigger[];
+  ledger: ReminderLedger;
+  doses: DosesById;
+  /** The time of the last dose up to which every dose has a reminder. */
+  scheduledThrough: LocalDateTime | null;
+};
+
+function collectStoredDoses({ medications, events, now }: PlanInput, ledger: ReminderLedger) {
+  const medicationsById = new Map(medications.map(medication => [medication.id, medication]));
+  const doses = new Map<string, StoredReminderDose>();
+  for (const event of events) {
+    const medication = medicationsById.get(event.medicationId);
+    if (medication && !isConfirmed(event)) {
+      const dueAt =
+        ledger.dueAtOverrides[event.id] ?? resolveDateTime(event.scheduledAt, now.timeZone);
+      doses.set(event.id, { ...event, medication, dueAt });
+    }
+  }
+  return doses;
+}
+
+/**
+ * Splits the dose triggers that are due but undelivered. One that can still fire as it is stays.
+ * The others cannot be scheduled again, since their time has passed, so they go to the outbox.
+ */
+function reviewOverdueTriggers(input: PlanInput, doses: DosesById) {
+  const { pending, displayed, now, areAlarmsIntact, formatter } = input;
+  const kept: Trigger[] = [];
+  const replaced: Trigger[] = [];
+  for (const trigger of pending) {
+    const key = parseDoseNotificationId(trigger.id);
+    // Android still lists a trigger for a moment after delivering it.
+    if (key && trigger.fireAt <= now.instant && !displayed.some(({ id }) => id === trigger.id)) {
+      const content = buildDoseNotification(key, findDoses(doses, trigger.eventIds), formatter);
+      (areAlarmsIntact && isSameContent(content, trigger) ? kept : replaced).push(trigger);
+    }
+  }
+  return { kept, replaced };
+}
+
+/** Computes the triggers that should exist. It is pure, and the same input gives the same ids. */
+export function planReminders(input: PlanInput): ReminderPlan {
+  const { now, events, medications, formatter } = input;
+  const ledger = recordZoneChange(
+    recordDeliveries(input.ledger, input.pending, input.displayed, now.instant),
+    events.filter(event => !isConfirmed(event)),
+    now,
+  );
+  const doses = collectStoredDoses(input, ledger);
+  const overdue = reviewOverdueTriggers(input, doses);
+
+  const storedDoses = [...doses.values()];
+  const { dosesByTime, firstOmittedDose, lastCoveredDose } = selectTriggerTimes(
+    [
+      ...storedDoses,
+      ...projectReminderDoses(medications, storedDoses, events.filter(isConfirmed), now),
+    ],
+    {
+      now: now.instant,
+      capacity: TRIGGER_BUDGET - overdue.kept.length,
+      deliveredTimes: ledger.deliveredTimes,
+    },
+  );
+  const triggers = [
+    ...overdue.kept,
+    ...dosesByTime.map(([fireAt, dosesAtTime]) => buildDoseTrigger(fireAt, dosesAtTime, formatter)),
+    ...(firstOmittedDose ? [buildTopUpTrigger(firstOmittedDose.dueAt, input.defaultSound)] : []),
+  ];
+  return {
+    triggers: triggers.sort((first, second) => first.fireAt - second.fireAt),
+    ledger: {
+      ...ledger,
+      deliveredTimes: [...ledger.deliveredTimes, ...overdue.replaced.map(({ fireAt }) => fireAt)],
+      outbox: [
+        // An entry that is still ahead has been planned again.
+        ...ledger.outbox.filter(({ dueAt }) => dueAt <= now.instant),
+        ...overdue.replaced.flatMap(toOutboxEntries),
+      ],
+    },
+    doses,
+    scheduledThrough: lastCoveredDose?.scheduledAt ?? null,
+  };
+}
