@@ -1,11 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Music from 'lucide-react-native/icons/music';
-import Pill from 'lucide-react-native/icons/pill';
-import Repeat from 'lucide-react-native/icons/repeat';
-import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,16 +6,7 @@ import { spacing } from '../../shared/theme/metrics';
 import { FeatureRow } from '../../shared/ui/FeatureRow';
 import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
-
-export const PAID_FEATURE_ICONS: Record<PaidFeature, LucideIcon> = {
-  medications: Pill,
-  plans: Repeat,
-  homeWidget: LayoutGrid,
-  privateWording: EyeOff,
-  sounds: Music,
-  csvExport: FileSpreadsheet,
-  appLock: ScanFace,
-};
+import { PAID_FEATURE_ICONS } from './paidFeatureIcons';
 
 const PAID_FEATURES = Object.keys(PAID_FEATURE_ICONS) as PaidFeature[];
 

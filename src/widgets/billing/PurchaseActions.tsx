@@ -6,14 +6,13 @@ import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Text } from '../../shared/ui/Text';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
-import type { BillingNotice, PurchaseFlow } from './usePurchaseFlow';
-
-const INFORMATIONAL_NOTICES: BillingNotice[] = ['pending', 'nothingToRestore', 'unavailable'];
+import { type BillingNotice, isErrorNotice } from './billingNotice';
+import type { PurchaseFlow } from './usePurchaseFlow';
 
 function NoticeBanner({ notice }: { notice: BillingNotice }) {
   const { t } = useTranslation('billing');
   const message = t(`results.${notice}`);
-  const tone = INFORMATIONAL_NOTICES.includes(notice) ? 'info' : 'error';
+  const tone = isErrorNotice(notice) ? 'error' : 'info';
   // An error banner announces itself.
   useAnnouncement(tone === 'info' ? message : undefined);
 

@@ -9,13 +9,9 @@ import {
   type RestoreResult,
 } from '../../features/billing/billingThunks';
 import { type AppThunk, useAppDispatch } from '../../shared/store/thunk';
+import type { BillingNotice } from './billingNotice';
 
 type StoreRequest = 'purchase' | 'restore';
-
-export type BillingNotice = Exclude<
-  PurchaseResult | RestoreResult,
-  'purchased' | 'restored' | 'cancelled'
->;
 
 /** The state of the Paywall's offer: the products, the selection and the request in progress. */
 export function usePurchaseFlow() {
