@@ -23,6 +23,7 @@ import { createFakeLocale, type FakeLocale } from './createFakeLocale';
 import { createFakeLogger, type FakeLogger } from './createFakeLogger';
 import { createFakeNotifier } from './createFakeNotifier';
 import { createFakeSoundPlayer, type FakeSoundPlayer } from './createFakeSoundPlayer';
+import { createFakeSyncApi } from './createFakeSyncApi';
 import { createSqlJsDatabase, type SqlJsDatabase } from './createSqlJsDatabase';
 import type { FakeNotifier } from './fakeNotifierTypes';
 
@@ -93,6 +94,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
     logger: createFakeLogger(),
     notifier,
     soundPlayer: createFakeSoundPlayer(),
+    syncApi: createFakeSyncApi(),
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { createHttpSyncApi } from '../shared/api/createHttpSyncApi';
 import type { Services } from '../shared/services/Services';
 import { createStoreKitBilling } from './billing/createStoreKitBilling';
 import { createUnavailableBilling } from './billing/createUnavailableBilling';
@@ -47,5 +48,6 @@ export function createNativeServices(): Services {
     logger,
     notifier: createNotifier(flags, logger),
     soundPlayer: createSoundPlayer(),
+    syncApi: createHttpSyncApi({ WebSocket }),
   };
 }

@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
+import { createHttpSyncApi } from '../../../src/shared/api/createHttpSyncApi';
 import { createFakeFlagStorage } from '../../fakes/createFakeFlagStorage';
 import { createFakeKeychain } from '../../fakes/createFakeKeychain';
 import { createFakeLogger } from '../../fakes/createFakeLogger';
@@ -29,6 +30,7 @@ export function createPreviewServices(params: PreviewParams): FakeServices {
     keychain: createFakeKeychain(createStore('keychain')),
     logger: createFakeLogger(({ operation, error }) => console.info(`[${operation}]`, error)),
     soundPlayer: createBrowserSoundPlayer(),
+    syncApi: createHttpSyncApi({ WebSocket }),
   });
   return { ...services, appInfo: { ...services.appInfo, defaultSyncUrl: location.origin } };
 }

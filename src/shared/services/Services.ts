@@ -15,6 +15,7 @@ import type { Keychain } from './Keychain';
 import type { Logger } from './Logger';
 import type { Notifier } from './Notifier';
 import type { SoundPlayer } from './SoundPlayer';
+import type { SyncApi } from './SyncApi';
 
 /** Everything outside the JavaScript runtime. An entry point builds one and passes it in. */
 export interface Services {
@@ -35,4 +36,5 @@ export interface Services {
   logger: Logger;
   notifier: Notifier;
   soundPlayer: SoundPlayer;
+  syncApi: SyncApi;
 }
