@@ -13,11 +13,11 @@ type WriteOptions = { signal?: AbortSignal; onProgress?(writtenRowCount: number)
 
 /** Writes the dose log of `range` to a temporary file. Resolves null once `signal` is aborted. */
 export async function writeCsvFile(
-  services: Pick<Services, 'clock' | 'database' | 'files'>,
+  services: Pick<Services, 'clock' | 'database' | 'files' | 'lifecycle'>,
   range: DateRange,
   { signal, onProgress }: WriteOptions = {},
 ): Promise<TemporaryFile | null> {
-  const { database, files } = services;
+  const { database, files, lifecycle } = services;
   // After a restore or a first sync, missed doses older than a month may have no row yet.
   await backfillDoseEvents(services);
 
@@ -31,7 +31,7 @@ export async function writeCsvFile(
     await file.append(formatCsvRows(rows));
     writtenRowCount += rows.length;
     onProgress?.(writtenRowCount);
-    await yieldToEventLoop();
+    await yieldToEventLoop(lifecycle);
     rows = await readDoseLogPage(database, range, rows[rows.length - 1], CSV_PAGE_SIZE);
   }
   return signal?.aborted ? null : file;
