@@ -1,1 +1,4 @@
-export const onboardingRoutes = <></>;
+import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
+import { RootStack } from './RootStack';
+
+export const onboardingRoutes = <RootStack.Screen name="Onboarding" component={OnboardingScreen} />;
