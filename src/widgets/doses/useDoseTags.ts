@@ -14,7 +14,7 @@ import { useNow } from '../../shared/store/clockSlice';
 import type { TintedTone } from '../../shared/ui/tones';
 
 export type DoseTag = {
-  kind: 'position' | 'paused' | 'snoozed';
+  kind: 'status' | 'position' | 'paused' | 'snoozed';
   label: string;
   tone: TintedTone;
   icon?: LucideIcon;

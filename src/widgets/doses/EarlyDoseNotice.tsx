@@ -1,0 +1,28 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+
+import type { Dose } from '../../features/doses/doseEvent';
+import { canQuickLog } from '../../features/doses/doseStatus';
+import { useFormatter } from '../../features/localization/useFormatter';
+import { getDatePart } from '../../shared/datetime/localDateTime';
+import { useNow } from '../../shared/store/clockSlice';
+import { Banner } from '../../shared/ui/Banner';
+
+/** Points out a dose that belongs to a later day or is more than an hour ahead. */
+export function EarlyDoseNotice({ dose }: { dose: Dose }) {
+  const { t } = useTranslation('doses');
+  const formatter = useFormatter();
+  const now = useNow();
+  const scheduledDate = getDatePart(dose.scheduledAt);
+
+  if (scheduledDate > now.date) {
+    const date = formatter.formatRelativeDate(scheduledDate, now.date, true);
+    return <Banner tone="warning" icon={CalendarClock} message={t('sheet.laterDay', { date })} />;
+  }
+  if (dose.status === 'pending' && !canQuickLog(dose, now)) {
+    const time = formatter.formatTimePart(dose.scheduledAt);
+    return <Banner tone="warning" icon={Clock} message={t('sheet.notDueYet', { time })} />;
+  }
+  return null;
+}

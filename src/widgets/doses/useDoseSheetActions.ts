@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DoseEvent } from '../../features/doses/doseEvent';
+import { correctTakenTime, skipDose, takeDose, undoDoses } from '../../features/doses/doseThunks';
+import { restoreDoseStatus } from '../../features/doses/restoreDoseStatus';
+import { useFormatter } from '../../features/localization/useFormatter';
+import type { LocalDateTime } from '../../shared/datetime/types';
+import { useToday } from '../../shared/store/clockSlice';
+import type { AppThunk } from '../../shared/store/thunk';
+import { useDoseFeedback } from './useDoseFeedback';
+import { useSheetSave } from './useSheetSave';
+
+/** Each action saves, calls `onDone` and offers to revert the change in a toast. */
+export function useDoseSheetActions(event: DoseEvent, name: string, onDone: () => void) {
+  const { t } = useTranslation('doses');
+  const formatter = useFormatter();
+  const today = useToday();
+  const { showUndoToast } = useDoseFeedback();
+  const { save, hasFailed } = useSheetSave();
+
+  function commit(
+    change: AppThunk<string[]>,
+    message: string,
+    { revert = restoreDoseStatus(event), actionLabel }: RevertOptions = {},
+  ): Promise<void> {
+    return save(change, changedIds => {
+      onDone();
+      if (changedIds.length > 0) {
+        showUndoToast(message, revert, actionLabel);
+      }
+    });
+  }
+
+  return {
+    save,
+    hasFailed,
+    take: (takenAt?: LocalDateTime) =>
+      commit(takeDose(event.id, takenAt), t('toast.taken', { name })),
+    skip: () => commit(skipDose(event.id), t('toast.skipped', { name })),
+    undo: () =>
+      commit(undoDoses([event.id]), t('toast.undone', { name }), {
+        actionLabel: t('toast.putBack'),
+      }),
+    correctTime: (takenAt: LocalDateTime) =>
+      commit(
+        correctTakenTime(event.id, takenAt),
+        t('toast.timeCorrected', { time: formatter.formatRelativeDateTime(takenAt, today, true) }),
+        { revert: correctTakenTime(event.id, event.actionAt ?? takenAt) },
+      ),
+  };
+}
+
+type RevertOptions = { revert?: AppThunk<string[]>; actionLabel?: string };
+
+export type DoseSheetActions = ReturnType<typeof useDoseSheetActions>;
