@@ -1,15 +1,15 @@
 import type { ClockReading } from '../../shared/datetime/clockReading';
 import { addDays } from '../../shared/datetime/localDate';
-import { getDatePart, joinDateTime } from '../../shared/datetime/localDateTime';
+import { joinDateTime } from '../../shared/datetime/localDateTime';
 import { resolveDateTime, toLocalDateTime } from '../../shared/datetime/resolveInstant';
 import type { LocalDateTime, LocalTime } from '../../shared/datetime/types';
 import { type Dose, type DoseEvent, isConfirmed } from './doseEvent';
-import { isFromLastNight } from './doseStatus';
+import { isListedToday } from './todaySummary';
 
 /** Only an unconfirmed dose that Today lists can be given an extra reminder. */
 export function canSnooze(dose: Dose, now: ClockReading): boolean {
   return (
-    !isConfirmed(dose) && (getDatePart(dose.scheduledAt) === now.date || isFromLastNight(dose, now))
+    !isConfirmed(dose) && isListedToday(dose, now)
   );
 }
 

@@ -16,6 +16,11 @@ export type TodaySummary<Item extends Dose> = {
   nextDoses: Item[];
 };
 
+/** Whether Today lists the dose, under Last night included. */
+export function isListedToday(dose: Dose, now: ClockReading): boolean {
+  return getDatePart(dose.scheduledAt) === now.date || isFromLastNight(dose, now);
+}
+
 /** `doses` holds yesterday's and today's doses; other dates are ignored. Lists are sorted by time. */
 export function summarizeToday<Item extends Dose>(
   doses: readonly Item[],

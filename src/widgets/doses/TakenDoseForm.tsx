@@ -39,18 +39,11 @@ export function TakenDoseForm({ event, actions }: TakenDoseFormProps) {
           <Button variant="tinted" icon={Undo2} label={t('common:undo')} onPress={actions.undo} />
         </SplitRow>
       ) : (
-        <SplitRow weights={[2, 3]}>
-          <Button
-            variant="secondary"
-            label={t('common:cancel')}
-            onPress={() => setEditedChoice(null)}
-          />
-          <Button
+        <Button
             label={t('sheet.saveTime')}
             isDisabled={isChoiceInFuture(choice, now)}
             onPress={() => actions.correctTime(takenAt)}
           />
-        </SplitRow>
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { canSnooze } from '../../features/doses/snoozeTime';
 import { isChoiceInFuture, type TakenTimeChoice } from '../../features/doses/takenTimeChoice';
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { Medication } from '../../features/medications/medicationSchema';
-import { useIsReminderPaused } from '../../features/medications/useIsReminderPaused';
+import { usePausedMedicationIds } from '../billing/usePausedMedicationIds';
 import { getDatePart } from '../../shared/datetime/localDateTime';
 import { useNow } from '../../shared/store/clockSlice';
 import { Button } from '../../shared/ui/Button';
@@ -26,7 +26,7 @@ export function UntakenDoseForm({ event, medication, actions }: UntakenDoseFormP
   const { t } = useTranslation(['doses', 'common']);
   const formatter = useFormatter();
   const now = useNow();
-  const isPaused = useIsReminderPaused(medication.id);
+  const isPaused = usePausedMedicationIds().includes(medication.id);
   const [choice, setChoice] = useState<TakenTimeChoice>({ kind: 'now' });
   const [isConfirming, setIsConfirming] = useState(false);
   const isLaterDay = getDatePart(event.scheduledAt) > now.date;

@@ -7,7 +7,7 @@ import type { Dose, DoseEvent } from '../../features/doses/doseEvent';
 import { getPendingSnoozeTime } from '../../features/doses/snoozeTime';
 import { useFormatter } from '../../features/localization/useFormatter';
 import { useMedication } from '../../features/medications/medicationsSlice';
-import { useIsReminderPaused } from '../../features/medications/useIsReminderPaused';
+import { usePausedMedicationIds } from '../billing/usePausedMedicationIds';
 import { describeDosePosition } from '../../features/schedules/describeSchedule';
 import { getDatePart } from '../../shared/datetime/localDateTime';
 import { useNow } from '../../shared/store/clockSlice';
@@ -26,7 +26,7 @@ export function useDoseTags(dose: Dose | DoseEvent): DoseTag[] {
   const formatter = useFormatter();
   const now = useNow();
   const revisions = useMedication(dose.medicationId)?.revisions ?? [];
-  const isPaused = useIsReminderPaused(dose.medicationId);
+  const isPaused = usePausedMedicationIds().includes(dose.medicationId);
   const snoozeTime = getPendingSnoozeTime(dose, now);
   const position =
     describeDosePosition(revisions, dose.scheduledAt) ?? (dose.placebo && t('tags.placebo'));

@@ -2,9 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
-import { requestNotificationPermission } from '../../features/reminders/requestNotificationPermission';
+import { requestNotificationPermission } from '../../features/reminders/reminderThunks';
 import { completeOnboarding } from '../../features/settings/onboardingSlice';
-import { useServices } from '../../shared/services/ServicesContext';
 import { useAppDispatch } from '../../shared/store/thunk';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -16,13 +15,10 @@ import { NotificationArtwork } from './NotificationArtwork';
 /** After a restore, which skips the welcome step's button, it repeats the disclaimer. */
 export function PermissionStep({ restoredCount }: { restoredCount: number }) {
   const { t } = useTranslation('onboarding');
-  const { logger } = useServices();
   const dispatch = useAppDispatch();
 
   async function requestPermission() {
-    await dispatch(requestNotificationPermission()).catch(error =>
-      logger.logError('request notification permission', error),
-    );
+    await dispatch(requestNotificationPermission());
     await dispatch(completeOnboarding());
   }
 
