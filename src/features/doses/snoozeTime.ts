@@ -8,9 +8,7 @@ import { isListedToday } from './todaySummary';
 
 /** Only an unconfirmed dose that Today lists can be given an extra reminder. */
 export function canSnooze(dose: Dose, now: ClockReading): boolean {
-  return (
-    !isConfirmed(dose) && isListedToday(dose, now)
-  );
+  return !isConfirmed(dose) && isListedToday(dose, now);
 }
 
 /** The wall-clock time of the snooze, or null when there is none ahead. */

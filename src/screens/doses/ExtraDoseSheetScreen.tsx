@@ -37,7 +37,8 @@ function ExtraDoseSheet({ medicationId, extraDoseId }: ExtraDoseSheetProps) {
   const title = t(extraDoseId ? 'extra.editTitle' : 'extra.addTitle');
 
   if (!medication && canChoose) {
-    const subtitle = activeMedications.length > 0 ? 'extra.chooseMedication' : 'extra.noMedications';
+    const subtitle =
+      activeMedications.length > 0 ? 'extra.chooseMedication' : 'extra.noMedications';
     return (
       <Sheet controller={sheet} title={title} subtitle={t(subtitle)} isFullWidth>
         <MedicationChooser medications={activeMedications} onChoose={setChosenId} />

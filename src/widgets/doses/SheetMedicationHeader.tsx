@@ -9,7 +9,11 @@ import { Text } from '../../shared/ui/Text';
 
 type SheetMedicationHeaderProps = PropsWithChildren<{ medication: Medication; action?: ReactNode }>;
 
-export function SheetMedicationHeader({ medication, action, children }: SheetMedicationHeaderProps) {
+export function SheetMedicationHeader({
+  medication,
+  action,
+  children,
+}: SheetMedicationHeaderProps) {
   const isLargeText = useIsLargeText();
   const avatar = <Avatar id={medication.id} name={medication.name} size={48} />;
   const titles = (

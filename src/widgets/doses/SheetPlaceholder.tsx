@@ -14,7 +14,12 @@ type SheetPlaceholderProps = {
 };
 
 /** A sheet's content while its record is loading, failed to load or no longer exists. */
-export function SheetPlaceholder({ query, goneTitle, goneMessage, onClose }: SheetPlaceholderProps) {
+export function SheetPlaceholder({
+  query,
+  goneTitle,
+  goneMessage,
+  onClose,
+}: SheetPlaceholderProps) {
   const { t } = useTranslation('common');
   if (query.data === undefined) {
     return query.isError ? <ErrorState isCompact onRetry={query.retry} /> : <SkeletonList />;

@@ -40,10 +40,10 @@ export function TakenDoseForm({ event, actions }: TakenDoseFormProps) {
         </SplitRow>
       ) : (
         <Button
-            label={t('sheet.saveTime')}
-            isDisabled={isChoiceInFuture(choice, now)}
-            onPress={() => actions.correctTime(takenAt)}
-          />
+          label={t('sheet.saveTime')}
+          isDisabled={isChoiceInFuture(choice, now)}
+          onPress={() => actions.correctTime(takenAt)}
+        />
       )}
     </>
   );

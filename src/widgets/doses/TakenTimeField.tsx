@@ -58,7 +58,11 @@ export function TakenTimeField({ value, onChange, scheduledAt, recordedAt }: Tak
   }
 
   async function changeDate() {
-    const picked = await pickDate({ title: t('takenTime.date'), value: date, maximumDate: now.date });
+    const picked = await pickDate({
+      title: t('takenTime.date'),
+      value: date,
+      maximumDate: now.date,
+    });
     if (picked !== null) {
       const pickedDateTime = joinDateTime(picked, getTimePart(dateTime));
       onChange({ kind: 'custom', dateTime: pickedDateTime, isDateFixed: true });

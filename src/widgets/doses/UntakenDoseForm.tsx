@@ -40,7 +40,12 @@ export function UntakenDoseForm({ event, medication, actions }: UntakenDoseFormP
       <TakenTimeField value={choice} onChange={setChoice} scheduledAt={event.scheduledAt} />
       <SplitRow weights={[2, 3]}>
         {event.status === 'skipped' ? (
-          <Button variant="secondary" icon={Undo2} label={t('common:undo')} onPress={actions.undo} />
+          <Button
+            variant="secondary"
+            icon={Undo2}
+            label={t('common:undo')}
+            onPress={actions.undo}
+          />
         ) : (
           <Button variant="secondary" label={t('sheet.skip')} onPress={actions.skip} />
         )}

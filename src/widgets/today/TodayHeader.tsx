@@ -18,9 +18,7 @@ export function TodayHeader({ takenCount = 0, scheduledCount = 0 }: TodayHeaderP
   const { t } = useTranslation(['today', 'common']);
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
-  const date = (
-    <Text tone="onGradient">{formatter.formatDate(useToday(), 'weekdayDayMonth')}</Text>
-  );
+  const date = <Text tone="onGradient">{formatter.formatDate(useToday(), 'weekdayDayMonth')}</Text>;
 
   return (
     <View style={styles.header}>
