@@ -16,6 +16,7 @@ import { PAID_FEATURE_ICONS } from '../../widgets/billing/paidFeatureIcons';
 import { PlusCard } from '../../widgets/billing/PlusCard';
 import { RestorePurchaseRow } from '../../widgets/billing/RestorePurchaseRow';
 import { useRequirePlus } from '../../widgets/billing/useRequirePlus';
+import { ReminderSettingsRows } from '../../widgets/reminders/ReminderSettingsRows';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'csvExport']);
@@ -28,14 +29,14 @@ export function SettingsScreen() {
     <TabScreen title={t('title')}>
       <PlusCard />
       <Section title={t('sections.reminders')}>
-        <Card>
+        <ReminderSettingsRows>
           <ListRow
             icon={PAID_FEATURE_ICONS.homeWidget}
             title={t('homeWidget')}
             trailing={!hasPlus && <PlusBadge />}
             onPress={() => navigation.navigate('HomeWidget')}
           />
-        </Card>
+        </ReminderSettingsRows>
       </Section>
       <Section title={t('sections.data')} footnote={t('cloudBackupNote')}>
         <Card>

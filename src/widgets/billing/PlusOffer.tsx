@@ -4,7 +4,6 @@ import { FREE_MEDICATION_LIMIT } from '../../features/medications/freeTier';
 import type { PaidFeature } from '../../shared/navigation/settingsParams';
 import { HeroLayout } from '../../shared/ui/screen/HeroLayout';
 import { PaidFeatureList } from './PaidFeatureList';
-import { ProductPicker } from './ProductPicker';
 import { PurchaseActions } from './PurchaseActions';
 import { PurchaseTerms } from './PurchaseTerms';
 import { usePurchaseFlow } from './usePurchaseFlow';
@@ -22,7 +21,6 @@ export function PlusOffer({ feature, onClose }: { feature?: PaidFeature; onClose
       footer={<PurchaseActions flow={flow} onClose={onClose} />}
     >
       <PaidFeatureList leadingFeature={feature ?? 'medications'} />
-      <ProductPicker flow={flow} />
       {!flow.loadErrorCode && <PurchaseTerms />}
     </HeroLayout>
   );

@@ -14,7 +14,7 @@ import { Text } from '../../shared/ui/Text';
 import { Touchable } from '../../shared/ui/Touchable';
 import type { PurchaseFlow } from './usePurchaseFlow';
 
-const OPTION_HEIGHT = 88;
+const OPTION_HEIGHT = 84;
 const SKELETON_KEYS = ['month', 'year', 'lifetime'];
 
 export function ProductPicker({ flow }: { flow: PurchaseFlow }) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { Text } from '../../shared/ui/Text';
 import { useOpenUrl } from './useOpenUrl';
@@ -15,7 +16,7 @@ export function PurchaseTerms() {
   const openUrl = useOpenUrl();
 
   return (
-    <View>
+    <View style={styles.terms}>
       <Text variant="caption" tone="secondary" isCentered>
         {t('renewalTerms')}
       </Text>
@@ -38,5 +39,6 @@ export function PurchaseTerms() {
 }
 
 const styles = StyleSheet.create({
+  terms: { paddingTop: spacing.lg },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -9,6 +9,8 @@ import {
 } from '../../features/csvExport/rangePresets';
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { DateRange } from '../../shared/datetime/types';
+import { spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Card } from '../../shared/ui/Card';
 import { Chip } from '../../shared/ui/Chip';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
@@ -32,6 +34,7 @@ const RANGE_BOUNDS = ['from', 'to'] as const;
 export function DateRangeCard({ selection, range, isDisabled, onChange }: DateRangeCardProps) {
   const { t } = useTranslation('csvExport');
   const { formatDate } = useFormatter();
+  const isLargeText = useIsLargeText();
   const { pickDate, picker } = useDateTimePicker();
 
   async function pickBound(bound: keyof DateRange) {
@@ -43,7 +46,7 @@ export function DateRangeCard({ selection, range, isDisabled, onChange }: DateRa
 
   return (
     <Card variant="form">
-      <ChipGroup role="radiogroup" aria-label={t('range.title')}>
+      <ChipGroup role="radiogroup" aria-label={t('range.title')} style={styles.presets}>
         {RANGE_PRESETS.map(preset => (
           <Chip
             key={preset}
@@ -51,7 +54,7 @@ export function DateRangeCard({ selection, range, isDisabled, onChange }: DateRa
             isSelected={preset === selection}
             isDisabled={isDisabled}
             onPress={() => onChange(preset)}
-            style={styles.chip}
+            style={isLargeText ? styles.fullWidthChip : styles.halfWidthChip}
           />
         ))}
       </ChipGroup>
@@ -74,5 +77,7 @@ export function DateRangeCard({ selection, range, isDisabled, onChange }: DateRa
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: '40%' },
+  presets: { columnGap: spacing.md },
+  halfWidthChip: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthChip: { width: '100%' },
 });

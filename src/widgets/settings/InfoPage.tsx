@@ -1,5 +1,5 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../shared/theme/metrics';
 import { Card } from '../../shared/ui/Card';
@@ -16,7 +16,9 @@ type InfoPageProps = PropsWithChildren<{
 export function InfoPage({ title, headline, illustration, children }: InfoPageProps) {
   return (
     <StackScreen title={title}>
-      <EmptyState isCompact illustration={illustration} title={headline} />
+      <View>
+        <EmptyState illustration={illustration} title={headline} />
+      </View>
       <Card variant="content" style={styles.card}>
         {children}
       </Card>
