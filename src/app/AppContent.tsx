@@ -5,6 +5,7 @@ import { AppLockGate } from '../screens/appLock/AppLockGate';
 import { FatalErrorScreen } from '../screens/startup/FatalErrorScreen';
 import { LaunchScreen } from '../screens/startup/LaunchScreen';
 import { ToastProvider } from '../shared/ui/toast/ToastProvider';
+import { NotificationActionToast } from '../widgets/reminders/NotificationActionToast';
 import { AppNavigation } from './navigation/AppNavigation';
 import { selectStartupStatus } from './startupSlice';
 
@@ -28,6 +29,7 @@ export function AppContent({ onRetry }: { onRetry(): Promise<void> }) {
     <AppLockGate>
       <ToastProvider>
         <AppNavigation />
+        <NotificationActionToast />
       </ToastProvider>
     </AppLockGate>
   );

@@ -68,6 +68,7 @@ export const initialSchema = [
   "CREATE INDEX pending_dose_events ON dose_events (scheduled_at) WHERE status = 'pending'",
   `CREATE INDEX taken_dose_events ON dose_events (medication_id, action_at)
     WHERE status = 'taken'`,
+  'CREATE INDEX snoozed_dose_events ON dose_events (snoozed_until) WHERE snoozed_until IS NOT NULL',
 
   `CREATE VIEW visible_dose_events AS
     SELECT * FROM dose_events
