@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
-import { getTimeZone } from 'react-native-localize';
 
 import type { Clock } from '../shared/services/Clock';
+import { getKnownTimeZone } from './getKnownTimeZone';
 import { NativeDevice } from './specs/NativeDevice';
 
 const MINUTE_MS = 60_000;
@@ -11,7 +11,7 @@ export function createClock(): Clock {
 
   return {
     getNow,
-    getTimeZone,
+    getTimeZone: getKnownTimeZone,
     getElapsedRealtime: () => NativeDevice.getElapsedRealtime(),
     subscribe(listener) {
       const scheduleTick = () => setTimeout(handleTick, MINUTE_MS - (getNow() % MINUTE_MS));

@@ -3,6 +3,8 @@ import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-
 export interface Spec extends TurboModule {
   /** Monotonic milliseconds, including device sleep. */
   getElapsedRealtime(): number;
+  /** The current offset of the system zone, positive east of Greenwich. */
+  getUtcOffsetMinutes(): number;
   /** 0 is Sunday. */
   getFirstWeekday(): number;
   isDeviceSecure(): Promise<boolean>;
