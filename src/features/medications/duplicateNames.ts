@@ -1,0 +1,32 @@
+import { groupBy } from '../../shared/collections';
+import { defineStoredValue } from '../../shared/database/settingsRepository';
+import { defineQuery } from '../../shared/store/defineQuery';
+import { type AppThunk, commitChange } from '../../shared/store/thunk';
+import type { Medication } from './medicationSchema';
+
+/** The medications that the user chose to keep although they share a name. */
+const keptDuplicateIds = defineStoredValue<string[]>('keptDuplicateIds', []);
+
+export const useKeptDuplicateIds = defineQuery('keptDuplicateIds', ({ database }) =>
+  keptDuplicateIds.read(database),
+);
+
+/** The first group of active medications that share a name, unless the user kept all of them. */
+export function findDuplicateMedications(
+  medications: readonly Medication[],
+  keptIds: readonly string[],
+): Medication[] {
+  const groups = groupBy(
+    medications.filter(medication => medication.active),
+    medication => medication.name.normalize().toLowerCase(),
+  );
+  const isUnresolved = (group: Medication[]) =>
+    group.length > 1 && group.some(({ id }) => !keptIds.includes(id));
+  return [...groups.values()].find(isUnresolved) ?? [];
+}
+
+export function keepDuplicateMedications(ids: readonly string[]): AppThunk {
+  return commitChange(async tx =>
+    keptDuplicateIds.write(tx, [...new Set([...(await keptDuplicateIds.read(tx)), ...ids])]),
+  );
+}
