@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { isPlanReadOnly } from '../../features/editor/isPlanReadOnly';
+import { useSetting } from '../../features/settings/settingsSlice';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Gutter } from '../../shared/ui/Gutter';
+import { useKeyboardHeight } from '../../shared/ui/toast/useKeyboardHeight';
+import { DetailsCard } from '../../widgets/editor/DetailsCard';
+import { useEditor } from '../../widgets/editor/EditorContext';
+import { EditorNotices } from '../../widgets/editor/EditorNotices';
+import { FormScreen } from '../../widgets/editor/FormScreen';
+import { OptionsCard } from '../../widgets/editor/OptionsCard';
+import { ReadOnlyPlan } from '../../widgets/editor/ReadOnlyPlan';
+import { ScheduleCard } from '../../widgets/editor/ScheduleCard';
+import { ScheduleSummary } from '../../widgets/editor/ScheduleSummary';
+import { useEditorNavigation } from '../../widgets/editor/useEditorNavigation';
+
+export function MedicationFormScreen() {
+  const { t } = useTranslation(['editor', 'common']);
+  const navigation = useEditorNavigation();
+  const plus = useSetting('plus');
+  const isLargeText = useIsLargeText();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const { changedFields, isDeleted, medication, saveDraft, saveStatus } = useEditor();
+  const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
+  const isReadOnly = medication !== undefined && isPlanReadOnly(medication, changedFields, plus);
+  // Pinned, the summary would leave too little room for the fields.
+  const isSummaryPinned = !isLargeText && !isKeyboardOpen;
+
+  function submitForm() {
+    Keyboard.dismiss();
+    return saveDraft({
+      onInvalid: () => setRejectedSubmitCount(count => count + 1),
+      onStartChoiceRequired: () => navigation.navigate('EditorStartChoice'),
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t(medication || isDeleted ? 'editTitle' : 'newTitle')}
+      rejectedSubmitCount={rejectedSubmitCount}
+      footer={
+        <>
+          {saveStatus === 'failed' ? (
+            <Banner tone="error" message={t('common:saveFailed')} />
+          ) : (
+            isSummaryPinned && <ScheduleSummary />
+          )}
+          <Button
+            label={t('common:save')}
+            isLoading={saveStatus === 'saving'}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <EditorNotices />
+      <DetailsCard isPlanReadOnly={isReadOnly} />
+      {isReadOnly ? <ReadOnlyPlan schedule={medication.schedule} /> : <ScheduleCard />}
+      <OptionsCard isPlanReadOnly={isReadOnly} />
+      {!isSummaryPinned && (
+        <Gutter>
+          <ScheduleSummary />
+        </Gutter>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { searchDrugNames } from '../../features/drugNames/searchDrugNames';
+import { findActiveDuplicate } from '../../features/editor/findActiveDuplicate';
+import { useMedications } from '../../features/medications/medicationsSlice';
+import { spacing } from '../../shared/theme/metrics';
+import { Avatar } from '../../shared/ui/Avatar';
+import { Banner } from '../../shared/ui/Banner';
+import { Chip } from '../../shared/ui/Chip';
+import { ChipGroup } from '../../shared/ui/ChipGroup';
+import { TextField } from '../../shared/ui/TextField';
+import { useEditor } from './EditorContext';
+
+const SUGGESTION_LIMIT = 4;
+
+type NameFieldProps = {
+  hasSuggestions: boolean;
+  onType(): void;
+  /** Called for the return key and for a chosen suggestion. */
+  onComplete(): void;
+};
+
+export function NameField({ hasSuggestions, onType, onComplete }: NameFieldProps) {
+  const { t } = useTranslation('editor');
+  const { id, baseline, draft, errors, updateDraft, validateFields } = useEditor();
+  const duplicate = findActiveDuplicate(useMedications(), { id, name: draft.name });
+  const suggestions = hasSuggestions
+    ? searchDrugNames(draft.name, SUGGESTION_LIMIT).filter(name => name !== draft.name)
+    : [];
+
+  function changeName(name: string) {
+    updateDraft({ name });
+    onType();
+    if (name.trim()) {
+      validateFields(['name']);
+    }
+  }
+
+  function selectSuggestion(name: string) {
+    updateDraft({ name });
+    onComplete();
+  }
+
+  return (
+    <View style={styles.container}>
+      <TextField
+        label={t('name.label')}
+        placeholder={t('name.placeholder')}
+        value={draft.name}
+        error={errors.name?.message}
+        autoFocus={baseline.name === ''}
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onChangeText={changeName}
+        onSubmitEditing={onComplete}
+        trailing={draft.name.trim() ? <Avatar id={id} name={draft.name} size={32} /> : null}
+      />
+      {suggestions.length > 0 && (
+        <ChipGroup>
+          {suggestions.map(name => (
+            <Chip
+              key={name}
+              label={name}
+              accessibilityLabel={t('name.suggestion', { name })}
+              onPress={() => selectSuggestion(name)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      {duplicate && <Banner message={t('name.duplicate', { name: duplicate.name })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: spacing.sm } });

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeEmptySchedule, describeOutlook } from '../../features/editor/describeOutlook';
+import { readAmountText } from '../../features/editor/draftSchema';
+import { useRecentDoseEvents } from '../../features/editor/recentDoseEvents';
+import { useFormatter } from '../../features/localization/useFormatter';
+import { describeSchedule, summarizeSchedule } from '../../features/schedules/describeSchedule';
+import { getTimeAmounts } from '../../features/schedules/generateSlots';
+import { useNow } from '../../shared/store/clockSlice';
+import { skipToken } from '../../shared/store/defineQuery';
+import { spacing } from '../../shared/theme/metrics';
+import { Banner } from '../../shared/ui/Banner';
+import { Text } from '../../shared/ui/Text';
+import { useEditor } from './EditorContext';
+
+const MAX_LISTED_TIME_COUNT = 4;
+
+/** The draft's schedule in words, and its next dose. */
+export function ScheduleSummary() {
+  const { t } = useTranslation('editor');
+  const formatter = useFormatter();
+  const { date, dateTime } = useNow();
+  const { draft, medication, rule } = useEditor();
+  const { data: events } = useRecentDoseEvents(medication?.id ?? skipToken);
+  const outlook = useMemo(
+    () => rule && describeOutlook(rule, medication, events ?? [], dateTime, formatter),
+    [dateTime, events, formatter, medication, rule],
+  );
+
+  if (!rule) {
+    return <Banner tone="warning" message={t('schedule.incomplete')} />;
+  }
+  const warning = medication?.active === false ? null : describeEmptySchedule(rule, date);
+  if (warning) {
+    return <Banner tone="warning" message={warning} />;
+  }
+  const hasInvalidTimeAmount =
+    getTimeAmounts(rule) && draft.times.some(({ amount }) => !readAmountText(amount, formatter));
+  return (
+    <View style={styles.summary}>
+      <Text variant="labelStrong" isCentered>
+        {hasInvalidTimeAmount || rule.times.length > MAX_LISTED_TIME_COUNT
+          ? summarizeSchedule(rule, formatter)
+          : describeSchedule(rule, date, formatter)}
+      </Text>
+      <Text variant="label" tone="secondary" isCentered>
+        {outlook}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { paddingHorizontal: spacing.sm } });
