@@ -8,7 +8,9 @@ import { Banner } from '../../shared/ui/Banner';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { Gutter } from '../../shared/ui/Gutter';
 import { GradientScreen } from '../../shared/ui/screen/GradientScreen';
+import { Section } from '../../shared/ui/Section';
 import { SkeletonList } from '../../shared/ui/SkeletonList';
+import { HeaderPanel } from '../../widgets/today/HeaderPanel';
 import { NextDosePanel } from '../../widgets/today/NextDosePanel';
 import { TodayBanners } from '../../widgets/today/TodayBanners';
 import { TodayContent } from '../../widgets/today/TodayContent';
@@ -24,6 +26,7 @@ export function TodayScreen() {
   const header = (
     <>
       <TodayHeader takenCount={summary.takenCount} scheduledCount={summary.scheduledCount} />
+      {!data && !isError && hasActiveMedication && <HeaderPanel />}
       {data && (hasActiveMedication || summary.scheduledCount > 0) && (
         <NextDosePanel summary={summary} laterDoseTime={data.laterDoseTime} />
       )}
@@ -42,7 +45,7 @@ export function TodayScreen() {
       )}
       <TodayBanners />
       {data && <TodayContent data={data} summary={summary} />}
-      {!data && (isError ? <ErrorState onRetry={retry} /> : <SkeletonList rowCount={4} />)}
+      {!data && (isError ? <ErrorState onRetry={retry} /> : (<Section title={t('sections.schedule')}><SkeletonList rowCount={4} /></Section>))}
     </GradientScreen>
   );
 }

@@ -15,7 +15,7 @@ import { useDoseTags } from './useDoseTags';
 import { useQuickLog } from './useQuickLog';
 
 /** Opens the dose's sheet and has a check button. A projected dose has no id and is read-only. */
-export const DoseRow = memo(function DoseRow({ dose }: { dose: Dose | DoseEvent }) {
+export const DoseRow = memo(function DoseRowView({ dose }: { dose: Dose | DoseEvent }) {
   const { t } = useTranslation('doses');
   const navigation = useNavigation();
   const formatter = useFormatter();

@@ -37,15 +37,17 @@ export function DoseRowLayout(props: DoseRowLayoutProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const label = joinLabels(time, medication.name, amount, status, ...tags.map(tag => tag.label));
+  // A 12-hour time has its day period on a second line.
+  const [clockTime, ...dayPeriod] = time.split(/\s(?=\D)/);
 
   const content = (
     <>
       {!isLargeText && (
         <>
-          <Text variant="bodyMedium" tone="secondary" isTabular isCentered style={styles.time}>
-            {/* A 12-hour time has its day period on a second line. */}
-            {time.replace(/\s/, '\n')}
-          </Text>
+          <View style={styles.time}>
+<Text variant="bodyMedium" tone="secondary" isTabular>{clockTime}</Text>
+{dayPeriod.length > 0 && <Text variant="caption" tone="secondary">{dayPeriod.join(' ')}</Text>}
+</View>
           <View style={styles.divider} />
           <Avatar id={medication.id} name={medication.name} size={36} />
         </>
@@ -103,7 +105,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.md,
   },
   mainWithoutButton: { paddingRight: spacing.sm },
-  time: { minWidth: 46 },
+  time: { minWidth: 48, alignItems: 'center' },
   divider: { width: 1, height: 36, backgroundColor: colors.track },
   body: { flex: 1, gap: 1 },
   staticMark: { width: sizes.touchTarget, alignItems: 'center' },

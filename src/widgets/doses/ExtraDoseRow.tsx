@@ -9,7 +9,7 @@ import { getRuleAt } from '../../features/schedules/getRuleAt';
 import { DoseMark } from './DoseMark';
 import { DoseRowLayout } from './DoseRowLayout';
 
-export const ExtraDoseRow = memo(function ExtraDoseRow({ dose }: { dose: ExtraDose }) {
+export const ExtraDoseRow = memo(function ExtraDoseRowView({ dose }: { dose: ExtraDose }) {
   const { t } = useTranslation('doses');
   const navigation = useNavigation();
   const formatter = useFormatter();

@@ -9,16 +9,19 @@ import { Text } from '../../shared/ui/Text';
 
 const LINE_HEIGHT = 22;
 
-type HeaderPanelProps = { artwork: ReactNode; title: string; caption: string };
+type HeaderPanelProps = { artwork?: ReactNode; title?: string; caption?: string };
 
-/** Its height does not depend on its text, so that logging a dose never moves the rows below. */
+/**
+ * Its height does not depend on its text, so that logging a dose never moves the rows below.
+ * Without props it is the loading placeholder.
+ */
 export function HeaderPanel({ artwork, title, caption }: HeaderPanelProps) {
   const styles = useStyles();
   const { fontScale } = useTheme();
   const isLargeText = useIsLargeText();
   const lineCount = isLargeText ? 2 : 1;
   return (
-    <View accessible style={styles.panel}>
+    <View accessible={title !== undefined} style={styles.panel}>
       {!isLargeText && artwork}
       <View style={[styles.body, { minHeight: 2 * lineCount * LINE_HEIGHT * fontScale }]}>
         <Text variant="bodyStrong" tone="onGradient" numberOfLines={lineCount}>

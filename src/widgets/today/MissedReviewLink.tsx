@@ -10,7 +10,7 @@ import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
 
 /** Leads to Missed review when only earlier days have missed doses. */
-export const MissedReviewLink = memo(function MissedReviewLink() {
+export const MissedReviewLink = memo(function MissedReviewLinkView() {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
   const count = useMissedCount();

@@ -10,7 +10,7 @@ import { Button } from '../../shared/ui/Button';
 import { useAddMedication } from '../billing/useAddMedication';
 
 /** They follow the lists, because a floating button would cover the column of check buttons. */
-export const TodayActions = memo(function TodayActions() {
+export const TodayActions = memo(function TodayActionsView() {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
   const addMedication = useAddMedication();

@@ -1,14 +1,16 @@
 import { memo } from 'react';
 
 import { LapseBanner } from '../billing/LapseBanner';
+import { DuplicateNameBanner } from '../medications/DuplicateNameBanner';
 import { ReminderBanners } from '../reminders/ReminderBanners';
 import { PlanNotes } from './PlanNotes';
 
-export const TodayBanners = memo(function TodayBanners() {
+export const TodayBanners = memo(function TodayBannersView() {
   return (
     <>
       <ReminderBanners />
       <LapseBanner />
+      <DuplicateNameBanner />
       <PlanNotes />
     </>
   );
