@@ -136,6 +136,15 @@ export function createFakeNotifier(options: FakeNotifierOptions): FakeNotifier {
       assertConfigured();
       deliverNotification(notification, clock.getNow());
     }),
+    replaceDisplayed: defineMethod('replaceDisplayed', notification => {
+      assertConfigured();
+      updateState({
+        displayed: state.displayed.map(item => (item.id === notification.id ? notification : item)),
+      });
+      if (platform === 'android') {
+        eventQueue.emitEvent({ type: 'delivered', notification });
+      }
+    }),
     cancel: defineMethod('cancel', eventId => {
       removeTriggers(({ eventIds }) => eventIds.includes(eventId));
       removeDisplayed(({ eventIds }) => eventIds.includes(eventId));

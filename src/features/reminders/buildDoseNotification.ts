@@ -1,101 +1,70 @@
-import { getDatePart, MS_PER_HOUR } from '../../shared/datetime/localDateTime';
-import type { NotificationCategory, NotificationContent } from '../../shared/services/Notifier';
+import { getDatePart, getTimePart, MS_PER_HOUR } from '../../shared/datetime/localDateTime';
+import type {
+  NotificationCategory,
+  NotificationContent,
+  Trigger,
+} from '../../shared/services/Notifier';
 import { compareByScheduledAt, getDoseEventId } from '../doses/doseEvent';
 import type { Formatter } from '../localization/formatter';
-import { i18n } from '../localization/i18n';
 import { describeDosePosition } from '../schedules/describeSchedule';
+import { createBoundedCache } from './createBoundedCache';
+import {
+  describeDoses,
+  describeZoneChange,
+  type DoseFacts,
+  getPrivateText,
+  type NotificationText,
+} from './describeDoses';
 import { type DoseNotificationKey, formatDoseNotificationId } from './notificationId';
 import { compareByMedicationAge, type ReminderDose } from './reminderDose';
 
 /** A dose further than this from its notification is named with its date. */
 const UNDATED_DISTANCE_MS = 12 * MS_PER_HOUR;
 
-type NotificationText = Pick<NotificationContent, 'title' | 'body'>;
+// Every refresh builds the same notifications again, and both ids and texts are slow to compute.
+const getCachedEventId = createBoundedCache<string>(2000);
+const createTextCache = () => createBoundedCache<NotificationText>(300);
+const textCaches = new WeakMap<Formatter, ReturnType<typeof createTextCache>>();
 
-type DoseText = { label: string; time: string; position: string | null; isCheck: boolean };
-
-export function getPrivateText(): NotificationText {
-  return { title: i18n.t('reminders:notification.privateTitle'), body: '' };
+function getEventId(dose: ReminderDose): string {
+  const key = `${dose.medicationId}/${dose.scheduledAt}`;
+  return dose.id ?? getCachedEventId(key, () => getDoseEventId(dose));
 }
 
-function describeDose(
-  dose: ReminderDose,
-  key: DoseNotificationKey,
-  formatter: Formatter,
-): DoseText {
-  const { medication, scheduledAt, dueAt } = dose;
-  const time = formatter.formatTimePart(scheduledAt);
+function getFacts(dose: ReminderDose, { kind, instant }: DoseNotificationKey): DoseFacts {
+  const { medication, scheduledAt, dueAt, amount, unit } = dose;
   return {
-    label: i18n.t('reminders:notification.dose', {
-      name: medication.name,
-      amount: formatter.formatAmount(dose.amount, dose.unit),
-    }),
-    time:
-      Math.abs(key.instant - dueAt) > UNDATED_DISTANCE_MS
-        ? i18n.t('reminders:notification.datedTime', {
-            date: formatter.formatDate(getDatePart(scheduledAt), 'shortWeekdayDayMonth'),
-            time,
-          })
-        : time,
+    name: medication.name,
+    notes: medication.notes,
+    amount,
+    unit,
+    time: getTimePart(scheduledAt),
+    date: Math.abs(instant - dueAt) > UNDATED_DISTANCE_MS ? getDatePart(scheduledAt) : null,
     position: describeDosePosition(medication.revisions, scheduledAt),
-    isCheck: key.kind !== 'dose' || key.instant > dueAt,
+    isCheck: kind !== 'dose' || instant > dueAt,
   };
 }
 
-function appendPosition(text: string, { position }: DoseText): string {
-  return position ? i18n.t('reminders:notification.withPosition', { text, position }) : text;
-}
-
-function describeTime({ time, isCheck }: DoseText, count: number): string {
-  return i18n.t(`reminders:notification.${isCheck ? 'check' : 'first'}`, { time, count });
-}
-
-function describeLine(text: DoseText, isCheck: boolean): string {
-  const dose = appendPosition(text.label, text);
-  return i18n.t(`reminders:notification.${isCheck ? 'checkLine' : 'firstLine'}`, {
-    time: text.time,
-    dose,
-  });
-}
-
-function buildText(
-  key: DoseNotificationKey,
-  doses: readonly ReminderDose[],
-  formatter: Formatter,
-): NotificationText {
-  const texts = doses.map(dose => describeDose(dose, key, formatter));
-  const [first] = texts;
-  const count = texts.length;
-  if (key.kind === 'zone') {
-    const lines = texts.map(text => describeLine(text, false));
-    return {
-      title: i18n.t('reminders:notification.zoneTitle'),
-      body: [i18n.t('reminders:notification.zoneBody', { count }), ...lines].join('\n'),
-    };
+function getText(key: DoseNotificationKey, doses: readonly ReminderDose[], formatter: Formatter) {
+  const getCachedText = textCaches.get(formatter) ?? createTextCache();
+  textCaches.set(formatter, getCachedText);
+  if (doses.some(isPrivate)) {
+    return getCachedText('private', getPrivateText);
   }
-  if (first && count === 1) {
-    const lines = [appendPosition(describeTime(first, 1), first), doses[0]?.medication.notes];
-    return { title: first.label, body: lines.filter(Boolean).join('\n') };
-  }
-  if (first && texts.every(text => text.time === first.time && text.isCheck === first.isCheck)) {
-    const lines = texts.map(text => appendPosition(text.label, text));
-    return { title: describeTime(first, count), body: lines.join('\n') };
-  }
-  return {
-    title: i18n.t('reminders:notification.mixedTitle', { count }),
-    body: texts.map(text => describeLine(text, text.isCheck)).join('\n'),
-  };
+  const facts = doses.map(dose => getFacts(dose, key));
+  const describeFacts = key.kind === 'zone' ? describeZoneChange : describeDoses;
+  return getCachedText(JSON.stringify([key.kind, facts]), () => describeFacts(facts, formatter));
 }
 
-function getCategory(doseCount: number, isPrivate: boolean): NotificationCategory {
-  if (doseCount === 1) {
+function isPrivate(dose: ReminderDose): boolean {
+  return dose.medication.privateWording;
+}
+
+function getCategory(doses: readonly ReminderDose[]): NotificationCategory {
+  if (doses.length === 1) {
     return 'dose';
   }
-  return isPrivate ? 'privateGroup' : 'doseGroup';
-}
-
-export function getEventId(dose: ReminderDose): string {
-  return dose.id ?? getDoseEventId(dose);
+  return doses.some(isPrivate) ? 'privateGroup' : 'doseGroup';
 }
 
 /** The result does not depend on the current time, so it can be compared with an earlier one. */
@@ -106,13 +75,27 @@ export function buildDoseNotification(
 ): NotificationContent {
   const dosesByAge = [...doses].sort(compareByMedicationAge);
   const listedDoses = [...dosesByAge].sort(compareByScheduledAt);
-  const isPrivate = doses.some(dose => dose.medication.privateWording);
+  const { title, body } = getText(key, listedDoses, formatter);
   return {
     id: formatDoseNotificationId(key),
-    ...(isPrivate ? getPrivateText() : buildText(key, listedDoses, formatter)),
+    title,
+    body,
     sound: dosesByAge[0]?.medication.sound ?? 'system',
-    category: getCategory(doses.length, isPrivate),
+    category: getCategory(doses),
     eventIds: listedDoses.map(getEventId),
+  };
+}
+
+export function buildDoseTrigger(
+  fireAt: number,
+  doses: readonly ReminderDose[],
+  formatter: Formatter,
+): Trigger {
+  const followUps = doses.filter(({ dueAt }) => dueAt !== fireAt);
+  return {
+    ...buildDoseNotification({ kind: 'dose', instant: fireAt }, doses, formatter),
+    fireAt,
+    followUpEventIds: followUps.map(getEventId).sort(),
   };
 }
 

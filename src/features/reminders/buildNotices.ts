@@ -1,6 +1,7 @@
 import type { NotificationContent, Trigger } from '../../shared/services/Notifier';
 import type { SoundId } from '../../shared/sounds/soundIds';
 import { i18n } from '../localization/i18n';
+import type { NotificationText } from './describeDoses';
 
 // A notice is a notification without action buttons.
 
@@ -11,7 +12,7 @@ export const UNSAVED_ID_PREFIX = 'unsaved-';
 
 export function buildNotice(
   id: string,
-  text: Pick<NotificationContent, 'title' | 'body'>,
+  text: NotificationText,
   sound: SoundId,
 ): NotificationContent {
   return { id, ...text, sound, category: 'notice', eventIds: [] };

@@ -1,14 +1,10 @@
 import { groupBy } from '../../shared/collections';
-import { MS_PER_HOUR } from '../../shared/datetime/localDateTime';
 import type { Services } from '../../shared/services/Services';
 import { getFormatter } from '../localization/formatter';
 import { buildDoseNotification } from './buildDoseNotification';
 import { formatDoseNotificationId } from './notificationId';
-import { type DosesById, findDoses } from './reminderDose';
+import { type DosesById, findDoses, MAX_REMINDER_AGE_MS } from './reminderDose';
 import type { OutboxEntry } from './reminderLedger';
-
-/** An older reminder is dropped. Its dose is listed under Missed. */
-const MAX_LATENESS_MS = 24 * MS_PER_HOUR;
 
 /** Displays the due entries, as one notification per kind. Resolves the entries that remain. */
 export async function flushOutbox(
@@ -18,7 +14,9 @@ export async function flushOutbox(
 ): Promise<OutboxEntry[]> {
   const now = clock.getNow();
   const remaining = outbox.filter(({ dueAt }) => dueAt > now);
-  const dueEntries = outbox.filter(({ dueAt }) => dueAt <= now && dueAt > now - MAX_LATENESS_MS);
+  const dueEntries = outbox.filter(
+    ({ dueAt }) => dueAt <= now && dueAt > now - MAX_REMINDER_AGE_MS,
+  );
 
   for (const [kind, entries] of groupBy(dueEntries, entry => entry.kind)) {
     try {

@@ -3,7 +3,10 @@ import { buildDoseNotification, isSameContent } from './buildDoseNotification';
 import { PAUSE_NOTICE_ID, TOP_UP_ID_PREFIX, UNSAVED_ID_PREFIX } from './buildNotices';
 import { parseDoseNotificationId } from './notificationId';
 import type { PlanInput, ReminderPlan } from './planReminders';
-import { findDoses } from './reminderDose';
+import { findDoses, MAX_REMINDER_AGE_MS } from './reminderDose';
+
+/** Android discards an app's new notifications while too many of them are displayed. */
+const MAX_DISPLAYED_COUNT = 20;
 
 export type DisplayedChanges = { dismissedIds: string[]; replacements: NotificationContent[] };
 
@@ -29,11 +32,18 @@ function reviseNotice(notice: NotificationContent, input: PlanInput, plan: Remin
 export function planDisplayedChanges(input: PlanInput, plan: ReminderPlan): DisplayedChanges {
   const changes: DisplayedChanges = { dismissedIds: [], replacements: [] };
   const listedEventIds = new Set<string>();
+  let keptCount = 0;
 
   function reviseNotification(notification: NotificationContent): NotificationContent | null {
     const key = parseDoseNotificationId(notification.id);
     if (!key) {
       return reviseNotice(notification, input, plan);
+    }
+    if (
+      key.instant <= input.now.instant - MAX_REMINDER_AGE_MS ||
+      keptCount >= MAX_DISPLAYED_COUNT
+    ) {
+      return null;
     }
     // It fired while the clock was wrong, and has been planned again.
     if (plan.triggers.some(({ id }) => id === notification.id)) {
@@ -51,6 +61,7 @@ export function planDisplayedChanges(input: PlanInput, plan: ReminderPlan): Disp
   );
   for (const notification of newestFirst) {
     const revised = reviseNotification(notification);
+    keptCount += revised ? 1 : 0;
     if (!revised) {
       changes.dismissedIds.push(notification.id);
     } else if (!isSameContent(revised, notification)) {

@@ -3,13 +3,12 @@ import type { LocalDateTime } from '../../shared/datetime/types';
 import type { NotificationContent, Trigger } from '../../shared/services/Notifier';
 import { isConfirmed } from '../doses/doseEvent';
 import type { Formatter } from '../localization/formatter';
-import { buildDoseNotification, isSameContent } from './buildDoseNotification';
+import { buildDoseNotification, buildDoseTrigger, isSameContent } from './buildDoseNotification';
 import { buildTopUpTrigger } from './buildNotices';
-import { buildDoseTrigger } from './buildDoseTrigger';
 import { parseDoseNotificationId } from './notificationId';
 import { projectReminderDoses } from './projectReminderDoses';
 import type { ReminderSources } from './readReminderSources';
-import { type DosesById, findDoses, type StoredReminderDose } from './reminderDose';
+import { type DosesById, findDoses, type OpenDose } from './reminderDose';
 import {
   recordDeliveries,
   recordZoneChange,
@@ -37,18 +36,12 @@ export type ReminderPlan = {
   scheduledThrough: LocalDateTime | null;
 };
 
-function collectStoredDoses({ medications, events, now }: PlanInput, ledger: ReminderLedger) {
+function listOpenDoses({ medications, events }: PlanInput): OpenDose[] {
   const medicationsById = new Map(medications.map(medication => [medication.id, medication]));
-  const doses = new Map<string, StoredReminderDose>();
-  for (const event of events) {
+  return events.flatMap(event => {
     const medication = medicationsById.get(event.medicationId);
-    if (medication && !isConfirmed(event)) {
-      const dueAt =
-        ledger.dueAtOverrides[event.id] ?? resolveDateTime(event.scheduledAt, now.timeZone);
-      doses.set(event.id, { ...event, medication, dueAt });
-    }
-  }
-  return doses;
+    return medication && !isConfirmed(event) ? [{ ...event, medication }] : [];
+  });
 }
 
 /**
@@ -73,15 +66,19 @@ function reviewOverdueTriggers(input: PlanInput, doses: DosesById) {
 /** Computes the triggers that should exist. It is pure, and the same input gives the same ids. */
 export function planReminders(input: PlanInput): ReminderPlan {
   const { now, events, medications, formatter } = input;
+  const openDoses = listOpenDoses(input);
   const ledger = recordZoneChange(
     recordDeliveries(input.ledger, input.pending, input.displayed, now.instant),
-    events.filter(event => !isConfirmed(event)),
+    openDoses,
     now,
   );
-  const doses = collectStoredDoses(input, ledger);
+  const storedDoses = openDoses.map(dose => ({
+    ...dose,
+    dueAt: ledger.dueAtOverrides[dose.id] ?? resolveDateTime(dose.scheduledAt, now.timeZone),
+  }));
+  const doses = new Map(storedDoses.map(dose => [dose.id, dose]));
   const overdue = reviewOverdueTriggers(input, doses);
 
-  const storedDoses = [...doses.values()];
   const { dosesByTime, firstOmittedDose, lastCoveredDose } = selectTriggerTimes(
     [
       ...storedDoses,

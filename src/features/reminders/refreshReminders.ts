@@ -39,9 +39,11 @@ async function readSnapshot(
 
 async function updateDisplayed({ notifier }: Services, input: PlanInput, plan: ReminderPlan) {
   const { dismissedIds, replacements } = planDisplayedChanges(input, plan);
-  const ids = [...dismissedIds, ...replacements.map(({ id }) => id)];
-  if (ids.length > 0) {
-    await notifier.dismissNotifications(ids);
+  if (dismissedIds.length > 0) {
+    await notifier.dismissNotifications(dismissedIds);
+  }
+  for (const notification of replacements) {
+    await notifier.replaceDisplayed(notification);
   }
 }
 

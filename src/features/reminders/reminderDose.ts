@@ -1,8 +1,15 @@
 import { compareStrings } from '../../shared/collections';
-import type { Dose } from '../doses/doseEvent';
+import { MS_PER_HOUR } from '../../shared/datetime/localDateTime';
+import type { Dose, DoseEvent } from '../doses/doseEvent';
 import type { Medication } from '../medications/medicationSchema';
 
-/** An unconfirmed dose of a medication whose reminders are running. */
+/** An older reminder could be mistaken for today's. Its dose remains in the Missed review. */
+export const MAX_REMINDER_AGE_MS = 24 * MS_PER_HOUR;
+
+/** An unconfirmed event of a medication whose reminders are running. */
+export type OpenDose = DoseEvent & { medication: Medication };
+
+/** An open or a projected dose, with the instants of its reminders. */
 export type ReminderDose = Dose & {
   /** Null for a projected dose. */
   id: string | null;

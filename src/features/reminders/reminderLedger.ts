@@ -3,8 +3,8 @@ import type { ClockReading } from '../../shared/datetime/clockReading';
 import { MS_PER_HOUR } from '../../shared/datetime/localDateTime';
 import { resolveDateTime } from '../../shared/datetime/resolveInstant';
 import type { NotificationContent, Trigger } from '../../shared/services/Notifier';
-import type { DoseEvent } from '../doses/doseEvent';
 import { parseDoseNotificationId } from './notificationId';
+import type { OpenDose } from './reminderDose';
 
 /** Longer than the largest zone change plus the longest run of follow-ups. */
 const RETENTION_MS = 48 * MS_PER_HOUR;
@@ -82,7 +82,7 @@ export function recordDeliveries(
  */
 export function recordZoneChange(
   ledger: ReminderLedger,
-  unconfirmedEvents: readonly DoseEvent[],
+  doses: readonly OpenDose[],
   now: ClockReading,
 ): ReminderLedger {
   const previousZone = ledger.timeZone ?? now.timeZone;
@@ -95,13 +95,15 @@ export function recordZoneChange(
   ]);
   const dueAtOverrides = { ...ledger.dueAtOverrides };
   const outbox = [...ledger.outbox];
-  for (const { id, scheduledAt } of unconfirmedEvents) {
+  for (const { id, scheduledAt, updatedAt, medication } of doses) {
     if (id in dueAtOverrides) {
       continue;
     }
     const previousDueAt = resolveDateTime(scheduledAt, previousZone);
     const dueAt = resolveDateTime(scheduledAt, now.timeZone);
-    if (elapsedTimes.has(previousDueAt)) {
+    // A dose that was added or undone later can share its time with a trigger that did not list it.
+    const openedAt = Math.max(medication.storedAt, updatedAt ?? 0);
+    if (elapsedTimes.has(previousDueAt) && openedAt < previousDueAt) {
       dueAtOverrides[id] = previousDueAt;
     } else if (previousDueAt > now.instant && dueAt <= now.instant) {
       dueAtOverrides[id] = dueAt;

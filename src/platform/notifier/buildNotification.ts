@@ -65,3 +65,24 @@ export function buildNotification(
     ...(Platform.OS === 'ios' ? buildIosFields(content) : buildAndroidFields(content, labels)),
   };
 }
+
+/** The form that updates a displayed notification without alerting again. */
+export function silenceNotification({ android, ios, ...notification }: Notification): Notification {
+  if (Platform.OS !== 'ios') {
+    return { ...notification, android: { ...android, onlyAlertOnce: true } };
+  }
+  return {
+    ...notification,
+    ios: {
+      categoryId: ios?.categoryId,
+      interruptionLevel: 'passive',
+      foregroundPresentationOptions: {
+        alert: false,
+        banner: false,
+        list: true,
+        sound: false,
+        badge: false,
+      },
+    },
+  };
+}

@@ -105,6 +105,20 @@ describe('scheduling', () => {
     expect(await notifier.getDisplayedNotifications()).toEqual([content]);
   });
 
+  test('replaceDisplayed changes the content without alerting', async () => {
+    await notifier.display(content);
+
+    await notifier.replaceDisplayed({ ...content, title: 'Changed' });
+
+    expect(await notifier.getDisplayedNotifications()).toEqual([{ ...content, title: 'Changed' }]);
+    const { android, ios } = displayed.get(content.id).notification;
+    const isSilent =
+      Platform.OS === 'ios'
+        ? ios.interruptionLevel === 'passive' && ios.sound === undefined
+        : android.onlyAlertOnce;
+    expect(isSilent).toBe(true);
+  });
+
   test('cancel removes the triggers and notifications of one event', async () => {
     await scheduleTrigger({ id: 'shared', eventIds: ['a', 'b'] });
     await scheduleTrigger({ id: 'other', eventIds: ['b'] });

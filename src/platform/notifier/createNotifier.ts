@@ -3,7 +3,7 @@ import notifee, { AlarmType, TriggerType, type Notification } from '@notifee/rea
 import type { FlagStorage } from '../../shared/services/FlagStorage';
 import type { Logger } from '../../shared/services/Logger';
 import type { NotificationContent, Notifier, NotifierLabels } from '../../shared/services/Notifier';
-import { buildNotification } from './buildNotification';
+import { buildNotification, silenceNotification } from './buildNotification';
 import { buildChannels } from './channels';
 import {
   canScheduleExactAlarms,
@@ -52,6 +52,9 @@ export function createNotifier(flags: FlagStorage, logger: Logger): Notifier {
     },
     async display(notification) {
       await notifee.displayNotification(toNotification(notification));
+    },
+    async replaceDisplayed(notification) {
+      await notifee.displayNotification(silenceNotification(toNotification(notification)));
     },
     async cancel(eventId) {
       const hasEvent = ({ eventIds }: NotificationContent) => eventIds.includes(eventId);

@@ -52,6 +52,8 @@ export interface Notifier {
   schedule(trigger: Trigger): Promise<void>;
   /** Shows a notification at once. */
   display(notification: NotificationContent): Promise<void>;
+  /** Changes the displayed notification with this id, without a sound or a banner. */
+  replaceDisplayed(notification: NotificationContent): Promise<void>;
   /** Removes the pending triggers and displayed notifications whose `eventIds` hold `eventId`. */
   cancel(eventId: string): Promise<void>;
   /** Removes the pending triggers whose `followUpEventIds` hold `eventId`. */
