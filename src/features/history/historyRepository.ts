@@ -1,8 +1,9 @@
 import { getRangeBounds } from '../../shared/datetime/localDateTime';
-import type { DateRange, LocalDate } from '../../shared/datetime/types';
+import type { DateRange, LocalDate, LocalDateTime } from '../../shared/datetime/types';
 import type { SqlExecutor } from '../../shared/services/Database';
 import type { DoseEvent } from '../doses/doseEvent';
 import { selectDoseEvents } from '../doses/doseEventRepository';
+import { type ExtraDose, selectExtraDoses } from '../doses/extraDoseRepository';
 import type { DoseCounts } from './doseCounts';
 
 const STATUS_COUNT_COLUMNS = `sum(status = 'taken') AS taken, sum(status = 'skipped') AS skipped,
@@ -61,5 +62,34 @@ export function readMissedDoses(db: SqlExecutor, range: DateRange): Promise<Dose
     `FROM visible_dose_events AS event WHERE scheduled_at BETWEEN ? AND ? AND status = 'missed'
      ORDER BY scheduled_at, medication_id`,
     getRangeBounds(range),
+  );
+}
+
+/** A medication's latest events that are logged or whose time has come, newest first. */
+export function readRecentDoseEvents(
+  db: SqlExecutor,
+  medicationId: string,
+  now: LocalDateTime,
+  limit: number,
+): Promise<DoseEvent[]> {
+  return selectDoseEvents(
+    db,
+    `FROM visible_dose_events AS event
+     WHERE medication_id = ? AND (scheduled_at <= ? OR status <> 'pending')
+     ORDER BY scheduled_at DESC LIMIT ?`,
+    [medicationId, now, limit],
+  );
+}
+
+/** Newest first. */
+export function readRecentExtraDoses(
+  db: SqlExecutor,
+  medicationId: string,
+  limit: number,
+): Promise<ExtraDose[]> {
+  return selectExtraDoses(
+    db,
+    'FROM visible_extra_doses WHERE medication_id = ? ORDER BY taken_at DESC LIMIT ?',
+    [medicationId, limit],
   );
 }

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../shared/theme/createThemedStyles';
+import { radii, spacing } from '../../shared/theme/metrics';
+import { Text } from '../../shared/ui/Text';
+import { Touchable } from '../../shared/ui/Touchable';
+import type { LabeledAction } from '../../shared/ui/usePressGuard';
+
+type DayGroupHeaderProps = {
+  title: string;
+  detail?: string | null;
+  action?: LabeledAction & { accessibilityLabel: string };
+};
+
+/** The top of a day's card. `DayGroupRow`s follow it as separate items of a virtualized list. */
+export function DayGroupHeader({ title, detail, action }: DayGroupHeaderProps) {
+  const { t } = useTranslation('calendar');
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text
+        role="heading"
+        variant="labelMedium"
+        tone="secondary"
+        isCentered={!action}
+        style={styles.title}
+      >
+        {detail ? t('titleWithDetail', { title, detail }) : title}
+      </Text>
+      {action && (
+        <Touchable
+          aria-label={action.accessibilityLabel}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Text variant="labelStrong" tone="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.inset,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.track,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
+}));
