@@ -80,12 +80,16 @@ export const entries: CatalogEntry[] = [
 
   createEntry('missed-review', 'typical', review),
   createEntry('missed-review-skip-all', 'long-absence', [...review, press('button', /all \d+/)]),
-  createEntry('missed-review-empty', 'empty', review),
-  createEntry('missed-review-loading', 'empty', [
+  createEntry('missed-review-empty', 'two-doses', review, { now: '2027-06-19T07:00' }),
+  createEntry('missed-review-loading', 'two-doses', [
     calendar,
     pressWhilePaused('button', REVIEW_LINK),
   ]),
-  createEntry('missed-review-error', 'empty', [calendar, failReads, press('button', REVIEW_LINK)]),
+  createEntry('missed-review-error', 'two-doses', [
+    calendar,
+    failReads,
+    press('button', REVIEW_LINK),
+  ]),
 
   createEntry('medications', 'typical', [medications]),
   createEntry('medications-states', 'schedule-states', [medications]),

@@ -64,7 +64,7 @@ export function CalendarScreen() {
           selectedDate={selectedDate}
           pageUnit={calendar.pageUnit}
           onPage={turnPage}
-          onOpenDate={selectDate}
+          onOpenDate={calendar.openDate}
         />
       }
     >

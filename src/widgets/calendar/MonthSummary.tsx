@@ -9,6 +9,7 @@ import { MISSED_REVIEW_DAYS } from '../../features/history/historyRanges';
 import type { CountsByDate } from '../../features/history/historyRepository';
 import { useMissedCount } from '../../features/history/useMissedCount';
 import { useFormatter } from '../../features/localization/useFormatter';
+import { useMedications } from '../../features/medications/medicationsSlice';
 import { getMonthRange } from '../../shared/datetime/localDate';
 import type { LocalDate } from '../../shared/datetime/types';
 import { useToday } from '../../shared/store/clockSlice';
@@ -35,6 +36,7 @@ export function MonthSummary({ selectedDate, countsByDate, onLayout }: MonthSumm
   const navigation = useNavigation();
   const { formatCount, formatDate, formatPercent } = useFormatter();
   const today = useToday();
+  const hasMedications = useMedications().length > 0;
   const missedCount = useMissedCount();
   const month = getMonthRange(selectedDate);
   const adherence = getAdherence(sumCountsInRange(countsByDate ?? {}, month));
@@ -49,28 +51,30 @@ export function MonthSummary({ selectedDate, countsByDate, onLayout }: MonthSumm
   return (
     <View onLayout={onLayout} style={styles.summary}>
       <CalendarLegend />
-      <SplitRow>
-        <ProgressPill
-          label={t('monthAdherence', { month: formatDate(selectedDate, 'month') })}
-          value={countsByDate ? adherenceText : UNKNOWN_FIGURE}
-          progress={adherence ?? 0}
-        />
-        <Touchable
-          aria-label={joinLabels(reviewLabel, reviewValue)}
-          onPress={() => navigation.navigate('MissedReview')}
-          style={styles.review}
-        >
-          <View style={styles.reviewText}>
-            <Text variant="caption" tone="secondary">
-              {reviewLabel}
-            </Text>
-            <Text variant="bodyStrong" tone={missedCount ? 'error' : 'accent'}>
-              {reviewValue}
-            </Text>
-          </View>
-          <Icon icon={ChevronRight} size={20} />
-        </Touchable>
-      </SplitRow>
+      {hasMedications && (
+        <SplitRow>
+          <ProgressPill
+            label={t('monthAdherence', { month: formatDate(selectedDate, 'month') })}
+            value={countsByDate ? adherenceText : UNKNOWN_FIGURE}
+            progress={adherence ?? 0}
+          />
+          <Touchable
+            aria-label={joinLabels(reviewLabel, reviewValue)}
+            onPress={() => navigation.navigate('MissedReview')}
+            style={styles.review}
+          >
+            <View style={styles.reviewText}>
+              <Text variant="caption" tone="secondary">
+                {reviewLabel}
+              </Text>
+              <Text variant="bodyStrong" tone={missedCount ? 'error' : 'accent'}>
+                {reviewValue}
+              </Text>
+            </View>
+            <Icon icon={ChevronRight} size={20} />
+          </Touchable>
+        </SplitRow>
+      )}
     </View>
   );
 }

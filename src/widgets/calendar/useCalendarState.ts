@@ -1,14 +1,23 @@
 import { useMemo, useRef, useState } from 'react';
 import type { FlatList, LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 
-import { getMonthGrid, getPageDate, type PageUnit } from '../../features/history/calendarGrid';
+import {
+  getMonthGrid,
+  getPageDate,
+  isSameMonth,
+  type PageUnit,
+} from '../../features/history/calendarGrid';
 import type { LogEntry } from '../../features/history/logEntry';
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { LocalDate } from '../../shared/datetime/types';
 import { useToday } from '../../shared/store/clockSlice';
+import { useTheme } from '../../shared/theme/useTheme';
 import { WEEK_ROW_HEIGHT } from './WeekRow';
 
 const MAX_WEEK_COUNT = 6;
+
+/** The day's header and its first row. */
+const MIN_VISIBLE_DAY_HEIGHT = 110;
 
 /**
  * The selection and the collapsing of the month. The month scrolls with the list, and the selected
@@ -17,6 +26,7 @@ const MAX_WEEK_COUNT = 6;
 export function useCalendarState() {
   const today = useToday();
   const { weekdays } = useFormatter();
+  const { isReducedMotion } = useTheme();
   const listRef = useRef<FlatList<LogEntry>>(null);
   // Null follows today across midnight.
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
@@ -30,25 +40,34 @@ export function useCalendarState() {
   const pageUnit: PageUnit = isCollapsed ? 'week' : 'month';
   const getCollapsedOffset = (weekCount: number) =>
     (weekCount - 1) * WEEK_ROW_HEIGHT + summaryHeight;
+  const isDayOffScreen =
+    listHeight > 0 &&
+    listHeight < grid.weeks.length * WEEK_ROW_HEIGHT + summaryHeight + MIN_VISIBLE_DAY_HEIGHT;
 
-  function selectDate(date: LocalDate) {
+  function showDate(date: LocalDate, shouldCollapse: boolean) {
     setChosenDate(date === today ? null : date);
-    if (isCollapsed) {
+    if (shouldCollapse) {
       const offset = getCollapsedOffset(getMonthGrid(date, weekdays).weeks.length);
-      setScrolledWeekCount(MAX_WEEK_COUNT);
-      listRef.current?.scrollToOffset({ offset, animated: false });
+      listRef.current?.scrollToOffset({ offset, animated: !isCollapsed && !isReducedMotion });
+    } else if (!isSameMonth(date, selectedDate)) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
   }
+
+  const openDate = (date: LocalDate) => showDate(date, isCollapsed);
 
   return {
     selectedDate,
     grid,
     pageUnit,
     pinnedWeek: grid.weeks.slice(0, scrolledWeekCount).find(week => week.includes(selectedDate)),
-    selectDate,
-    turnPage: (offset: number) => selectDate(getPageDate(selectedDate, pageUnit, offset, today)),
-    // A day with few doses would otherwise shorten the list and expand the month again.
-    minContentHeight: isCollapsed ? listHeight + getCollapsedOffset(MAX_WEEK_COUNT) : undefined,
+    /** For a pressed day. It also collapses a month that leaves no room for the day's doses. */
+    selectDate: (date: LocalDate) => showDate(date, isCollapsed || isDayOffScreen),
+    openDate,
+    turnPage: (offset: number) => openDate(getPageDate(selectedDate, pageUnit, offset, today)),
+    // A day with few doses would otherwise leave the list too short to keep the month collapsed.
+    minContentHeight:
+      isCollapsed || isDayOffScreen ? listHeight + getCollapsedOffset(MAX_WEEK_COUNT) : undefined,
     handleSummaryLayout: (event: LayoutChangeEvent) =>
       setSummaryHeight(event.nativeEvent.layout.height),
     listProps: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { radii, spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Text } from '../../shared/ui/Text';
 import { Touchable } from '../../shared/ui/Touchable';
 import type { LabeledAction } from '../../shared/ui/usePressGuard';
@@ -15,8 +16,9 @@ type DayGroupHeaderProps = {
 
 /** The top of a day's card. `DayGroupRow`s follow it as separate items of a virtualized list. */
 export function DayGroupHeader({ title, detail, action }: DayGroupHeaderProps) {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation('doses');
   const styles = useStyles();
+  const separator = useIsLargeText() ? '\n' : t('detailSeparator');
   return (
     <View style={styles.header}>
       <Text
@@ -26,7 +28,7 @@ export function DayGroupHeader({ title, detail, action }: DayGroupHeaderProps) {
         isCentered={!action}
         style={styles.title}
       >
-        {detail ? t('titleWithDetail', { title, detail }) : title}
+        {detail ? title + separator + detail : title}
       </Text>
       {action && (
         <Touchable

@@ -34,7 +34,7 @@ export function DeleteMedicationDialog(props: DeleteMedicationDialogProps) {
       isLoading={count === undefined && !isError}
       title={t('delete.title', { name: medication.name })}
       message={isError ? t('delete.countFailed') : message}
-      confirmLabel={t(isError ? 'common:retry' : 'common:delete')}
+      confirmLabel={t(isError ? 'common:retry' : 'delete.confirm')}
       onConfirm={isError ? retry : onDelete}
       onCancel={onCancel}
     >
