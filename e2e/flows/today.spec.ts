@@ -7,7 +7,9 @@ const LAYOUTS = [
 ];
 
 for (const { name, fontScale, width } of LAYOUTS) {
-  test(`a double tap on "Mark all as taken" logs only that group with ${name}`, async ({ page }) => {
+  test(`a double tap on "Mark all as taken" logs only that group with ${name}`, async ({
+    page,
+  }) => {
     await page.setViewportSize({ width, height: 844 });
     await openPreview(page, { scenario: 'due-together', now: '2027-06-10T08:05', fontScale });
     const markAllButton = page.getByRole('button', { name: /^Mark all as taken/ });

@@ -45,7 +45,14 @@ export function TodayScreen() {
       )}
       <TodayBanners />
       {data && <TodayContent data={data} summary={summary} />}
-      {!data && (isError ? <ErrorState onRetry={retry} /> : (<Section title={t('sections.schedule')}><SkeletonList rowCount={4} /></Section>))}
+      {!data &&
+        (isError ? (
+          <ErrorState onRetry={retry} />
+        ) : (
+          <Section title={t('sections.schedule')}>
+            <SkeletonList rowCount={4} />
+          </Section>
+        ))}
     </GradientScreen>
   );
 }

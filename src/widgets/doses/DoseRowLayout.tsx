@@ -45,9 +45,15 @@ export function DoseRowLayout(props: DoseRowLayoutProps) {
       {!isLargeText && (
         <>
           <View style={styles.time}>
-<Text variant="bodyMedium" tone="secondary" isTabular>{clockTime}</Text>
-{dayPeriod.length > 0 && <Text variant="caption" tone="secondary">{dayPeriod.join(' ')}</Text>}
-</View>
+            <Text variant="bodyMedium" tone="secondary" isTabular>
+              {clockTime}
+            </Text>
+            {dayPeriod.length > 0 && (
+              <Text variant="caption" tone="secondary">
+                {dayPeriod.join(' ')}
+              </Text>
+            )}
+          </View>
           <View style={styles.divider} />
           <Avatar id={medication.id} name={medication.name} size={36} />
         </>

@@ -8,6 +8,7 @@ import { useFormatter } from '../../features/localization/useFormatter';
 import type { Medication } from '../../features/medications/medicationSchema';
 import type { LocalDateTime } from '../../shared/datetime/types';
 import { useNow } from '../../shared/store/clockSlice';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Banner } from '../../shared/ui/Banner';
 import { IconButton } from '../../shared/ui/IconButton';
 import type { SheetController } from '../../shared/ui/sheet/useSheet';
@@ -34,6 +35,7 @@ export function DoseSheetContent({ event, medication, lastTakenAt, sheet }: Dose
   const navigation = useNavigation();
   const formatter = useFormatter();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const actions = useDoseSheetActions(event, medication.name, sheet.close);
   // The form below has its own control for a snooze.
   const tags = useDoseTags(event).filter(tag => tag.kind !== 'snoozed');
@@ -60,7 +62,7 @@ export function DoseSheetContent({ event, medication, lastTakenAt, sheet }: Dose
       >
         <Text tone="secondary">
           {formatter.formatAmount(event.amount, event.unit)}
-          {t('detailSeparator')}
+          {isLargeText ? '\n' : t('detailSeparator')}
           {formatter.formatRelativeDateTime(event.scheduledAt, now.date)}
         </Text>
         <DoseTags tags={[statusTag, ...tags]} />

@@ -78,21 +78,21 @@ export function TakenTimeField({ value, onChange, scheduledAt, recordedAt }: Tak
         <Field label={t('takenTime.question')} hint={value.kind === 'custom' ? undefined : summary}>
           <ChipGroup role="radiogroup" aria-label={t('takenTime.question')}>
             <Chip
- style={styles.chip}
+              style={styles.chip}
               label={t('takenTime.now')}
               isSelected={value.kind === 'now'}
               onPress={() => onChange({ kind: 'now' })}
             />
             {scheduledAt && scheduledAt < now.dateTime ? (
               <Chip
- style={styles.chip}
+                style={styles.chip}
                 label={t('takenTime.scheduled', { time: formatter.formatTimePart(scheduledAt) })}
                 isSelected={value.kind === 'scheduled'}
                 onPress={() => onChange({ kind: 'scheduled', dateTime: scheduledAt })}
               />
             ) : null}
             <Chip
- style={styles.chip}
+              style={styles.chip}
               label={t('takenTime.other')}
               isSelected={value.kind === 'custom'}
               onPress={changeTime}

@@ -16,7 +16,11 @@ import { joinLabels } from '../../shared/ui/joinLabels';
 import { Row } from '../../shared/ui/Row';
 import { Text } from '../../shared/ui/Text';
 
-export const AsNeededRow = memo(function AsNeededRowView({ medication }: { medication: Medication }) {
+export const AsNeededRow = memo(function AsNeededRowView({
+  medication,
+}: {
+  medication: Medication;
+}) {
   const { id, name } = medication;
   const { t } = useTranslation('today');
   const navigation = useNavigation();

@@ -52,7 +52,8 @@ export function NextDosePanel({ summary, laterDoseTime }: NextDosePanelProps) {
     return <HeaderPanel artwork={icon} title={title} caption={caption} />;
   }
   const { id, name } = medication;
-  const amount = formatter.formatAmount(nextDose.amount, nextDose.unit);
+  // A no-break space keeps the number on its unit's line.
+  const amount = formatter.formatAmount(nextDose.amount, nextDose.unit).replace(' ', '\u00A0');
   return (
     <HeaderPanel
       artwork={<Avatar id={id} name={name} />}

@@ -1,25 +1,29 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DoseEvent } from '../../features/doses/doseEvent';
 import { groupDosesByTime } from '../../features/doses/doseGroups';
 import { useNow } from '../../shared/store/clockSlice';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Card } from '../../shared/ui/Card';
+import { Divider } from '../../shared/ui/Divider';
 import { Section } from '../../shared/ui/Section';
 import { DoseRow } from '../doses/DoseRow';
 import { DoseGroupRow } from './DoseGroupRow';
 
-/** Logged doses keep their position. Dividers separate times, not the doses of one time. */
+/** Logged doses keep their position. The doses of one time are divided only at large text. */
 export function ScheduleSection({ doses }: { doses: readonly DoseEvent[] }) {
   const { t } = useTranslation('today');
+  const isLargeText = useIsLargeText();
   const groups = groupDosesByTime(doses, useNow());
   return (
     <Section title={t('sections.schedule')}>
       <Card>
         {groups.map(group => (
           <View key={group.scheduledAt}>
-            {group.doses.map(dose => (
-              <DoseRow key={dose.id} dose={dose} />
+            {group.doses.map((dose, index) => (
+<Fragment key={dose.id}>{isLargeText && index > 0 && <Divider />}<DoseRow dose={dose} /></Fragment>
             ))}
             {group.hasGroupAction && <DoseGroupRow group={group} />}
           </View>
