@@ -23,7 +23,10 @@ export function ScheduleSection({ doses }: { doses: readonly DoseEvent[] }) {
         {groups.map(group => (
           <View key={group.scheduledAt}>
             {group.doses.map((dose, index) => (
-<Fragment key={dose.id}>{isLargeText && index > 0 && <Divider />}<DoseRow dose={dose} /></Fragment>
+              <Fragment key={dose.id}>
+                {isLargeText && index > 0 && <Divider />}
+                <DoseRow dose={dose} />
+              </Fragment>
             ))}
             {group.hasGroupAction && <DoseGroupRow group={group} />}
           </View>
