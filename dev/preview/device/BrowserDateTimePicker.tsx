@@ -38,6 +38,8 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
           {...bounds}
           style={{ colorScheme, color: colors.textPrimary, backgroundColor: colors.fill }}
         />
+        {/* Enter submits a time input only when its form has a submit button. */}
+        <button type="submit" hidden />
       </form>
     </ConfirmDialog>
   );

@@ -106,6 +106,8 @@ export const initialSchema = [
     kind TEXT NOT NULL CHECK (kind IN ('count', 'refill')),
     counted_at TEXT NOT NULL,
     quantity REAL NOT NULL,
+    unit TEXT NOT NULL,
+    created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL
   ) STRICT`,
   'CREATE INDEX supply_counts_by_medication ON supply_counts (medication_id, updated_at)',
