@@ -82,7 +82,9 @@ export function forecastSupply(input: ForecastInput): SupplyForecast {
       const slots = generateSlots(rule, { from: fromEpochDay(day), to: fromEpochDay(nextDay - 1) });
       const quantityBefore = remaining;
       const forecast = consumeDoses(
-        slots.filter(slot => getSlotDateTime(slot) >= effectiveFrom && getSlotDateTime(slot) < until),
+        slots.filter(
+          slot => getSlotDateTime(slot) >= effectiveFrom && getSlotDateTime(slot) < until,
+        ),
       );
       if (forecast) {
         return forecast;

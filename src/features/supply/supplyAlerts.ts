@@ -19,7 +19,11 @@ export async function readSupplyAlerts({ database, clock }: Services): Promise<S
   return (await readActiveSupplies(database, medications, readClock(clock)))
     .filter(({ status }) => status.kind === 'unitChanged' || status.isLow)
     .filter(({ medication, status }) => dismissedKeys[medication.id] !== getAlertKey(status))
-    .map(({ medication, status }) => ({ medicationId: medication.id, name: medication.name, status }));
+    .map(({ medication, status }) => ({
+      medicationId: medication.id,
+      name: medication.name,
+      status,
+    }));
 }
 
 export const useSupplyAlerts = defineQuery('supplyAlerts', readSupplyAlerts);

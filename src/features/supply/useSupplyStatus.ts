@@ -20,6 +20,7 @@ export function useSupplyStatus(medicationId: string) {
   if (!status) {
     return null;
   }
-  const { isLow, fillFraction } = status.kind === 'known' ? status : { isLow: true, fillFraction: 0 };
+  const { isLow, fillFraction } =
+    status.kind === 'known' ? status : { isLow: true, fillFraction: 0 };
   return { text: summarizeSupply(status, formatter), isLow, fillFraction };
 }

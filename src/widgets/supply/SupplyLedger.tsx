@@ -34,7 +34,11 @@ export function SupplyLedger({ supply }: { supply: KnownSupply }) {
             value={t('ledger.added', { quantity: formatAmount(quantity, unit) })}
             valueTone="success"
             onPress={() =>
-              navigation.navigate('SupplyEntrySheet', { medicationId, kind: 'refill', refillId: id })
+              navigation.navigate('SupplyEntrySheet', {
+                medicationId,
+                kind: 'refill',
+                refillId: id,
+              })
             }
           />
         ))}

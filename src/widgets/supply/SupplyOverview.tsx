@@ -45,7 +45,11 @@ export function SupplyOverview({ medication, supply }: SupplyOverviewProps) {
           style={styles.firstButton}
           onPress={() => openEntrySheet('refill')}
         />
-        <Button variant="tinted" label={t('correctCount')} onPress={() => openEntrySheet('count')} />
+        <Button
+          variant="tinted"
+          label={t('correctCount')}
+          onPress={() => openEntrySheet('count')}
+        />
       </Card>
       <SupplyLedger supply={supply} />
       <SupplySettingsCard medication={medication} settings={supply.settings} />
