@@ -35,6 +35,7 @@ function createPurchaseEntry(outcome: BillingOutcome): CatalogEntry {
 const settingsEntries: CatalogEntry[] = [
   { name: 'settings-free', params: { scenario: 'free-limit' }, prepare: openSettings },
   { name: 'settings-plus', params: { scenario: 'locked' }, prepare: openSettings },
+  { name: 'lapse-banner', params: { scenario: 'lapsed' } },
   { name: 'settings-lapsed', params: { scenario: 'lapsed' }, prepare: openSettings },
   {
     name: 'settings-passcode-removed',
@@ -107,6 +108,16 @@ const exportEntries: CatalogEntry[] = [
       await openSettings(page);
       await waitUntilIdle(page);
       await page.evaluate(() => window.doseday.services.database.pause());
+      await pressButton(page, /Export dose log/);
+    },
+  },
+  {
+    name: 'export-load-error',
+    params: { scenario: 'typical' },
+    async prepare(page) {
+      await openSettings(page);
+      await waitUntilIdle(page);
+      await page.evaluate(() => window.doseday.services.database.failAlways('read'));
       await pressButton(page, /Export dose log/);
     },
   },

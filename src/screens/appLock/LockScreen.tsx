@@ -35,7 +35,6 @@ export function LockScreen() {
   return (
     <HeroLayout
       title={t('screen.title')}
-      subtitle={t('screen.subtitle')}
       footer={<Button icon={LockOpen} label={t('screen.unlock')} onPress={unlock} />}
     >
       {hasFailed ? (

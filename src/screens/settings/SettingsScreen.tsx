@@ -17,6 +17,7 @@ import { PlusCard } from '../../widgets/billing/PlusCard';
 import { RestorePurchaseRow } from '../../widgets/billing/RestorePurchaseRow';
 import { useRequirePlus } from '../../widgets/billing/useRequirePlus';
 import { ReminderSettingsRows } from '../../widgets/reminders/ReminderSettingsRows';
+import { SyncSettingsRow } from '../../widgets/sync/SyncSettingsRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'csvExport']);
@@ -41,6 +42,7 @@ export function SettingsScreen() {
       <Section title={t('sections.data')} footnote={t('cloudBackupNote')}>
         <Card>
           <AppLockRow />
+          <SyncSettingsRow />
           <ListRow
             icon={PAID_FEATURE_ICONS.csvExport}
             title={t('csvExport:title')}

@@ -39,7 +39,7 @@ export function PaidFeatureList({ leadingFeature }: { leadingFeature?: PaidFeatu
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 14 },
+  list: { gap: spacing.lg },
   compactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, paddingLeft: 10 },
   compactTitle: { flex: 1 },
 });

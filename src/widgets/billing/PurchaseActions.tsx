@@ -39,13 +39,13 @@ export function PurchaseActions({ flow, onClose }: { flow: PurchaseFlow; onClose
   return (
     <>
       <View style={styles.divider} />
-      {notice && <NoticeBanner notice={notice} />}
       <ProductPicker flow={flow} />
       {selectedProduct && (
         <Text variant="label" tone="secondary" isCentered style={styles.summary}>
           {t(`products.${selectedProduct.period}.summary`, { price: selectedProduct.displayPrice })}
         </Text>
       )}
+      {notice && <NoticeBanner notice={notice} />}
       {loadErrorCode ? (
         <Button label={t('common:retry')} onPress={flow.reloadProducts} />
       ) : (

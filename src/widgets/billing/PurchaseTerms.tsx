@@ -39,6 +39,6 @@ export function PurchaseTerms() {
 }
 
 const styles = StyleSheet.create({
-  terms: { paddingTop: spacing.lg },
+  terms: { paddingTop: spacing.xl },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -19,7 +19,11 @@ export function ExportSummaryCard({ rowCountQuery }: { rowCountQuery: QueryResul
     return <ErrorState isCompact onRetry={retry} />;
   }
   if (rowCount === undefined) {
-    return <SkeletonList rowCount={1} />;
+    return (
+      <Section title={t('summary.title')}>
+        <SkeletonList rowCount={1} />
+      </Section>
+    );
   }
   if (rowCount === 0) {
     return (
