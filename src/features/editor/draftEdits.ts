@@ -4,6 +4,7 @@ import { addMinutes, getTimePart, joinDateTime } from '../../shared/datetime/loc
 import type { LocalDate, LocalTime } from '../../shared/datetime/types';
 import type { ScheduleType } from '../schedules/scheduleSchema';
 import type { PhaseDraft, RuleDraft, TimeDraft } from './medicationDraft';
+import { getCycleDay, getCycleStart } from './planDates';
 
 /** The types whose doses are counted from the start date. */
 const ANCHORED_TYPES: readonly ScheduleType[] = ['interval', 'cycle', 'phased'];
@@ -27,6 +28,24 @@ export function changeScheduleType(
     ...(type !== draft.type && !isDatePicked && { startDate: defaultStart }),
     ...(type !== draft.type && type === 'phased' && { phases }),
   };
+}
+
+/**
+ * The changes for editing the lengths of a cycle. A stored cycle is anchored at the start of its
+ * current repetition, because a new length counted from the first one would move today's position.
+ */
+export function changeCycleLengths(
+  draft: RuleDraft,
+  baseline: RuleDraft,
+  lengths: Partial<Pick<RuleDraft, 'activeDays' | 'pauseDays'>>,
+  today: LocalDate,
+): Partial<RuleDraft> {
+  const { type, activeDays, pauseDays, pauseKind, startDate } = baseline;
+  if (type !== 'cycle' || draft.startDate !== startDate || !activeDays || !pauseDays) {
+    return lengths;
+  }
+  const day = getCycleDay({ activeDays, pauseDays, pauseKind }, startDate, today);
+  return { ...lengths, startDate: day === null ? startDate : getCycleStart(today, day) };
 }
 
 export function sortTimes(times: readonly TimeDraft[]): TimeDraft[] {

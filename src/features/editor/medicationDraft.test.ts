@@ -6,7 +6,7 @@ import { readMedication } from '../medications/medicationRepository';
 import { updateMedication } from '../medications/saveMedication';
 import type { ScheduleRule } from '../schedules/scheduleSchema';
 import { describeEmptySchedule } from './describeOutlook';
-import { changeScheduleType } from './draftEdits';
+import { changeCycleLengths, changeScheduleType } from './draftEdits';
 import { createDraftSchema, preserveStoredRule } from './draftSchema';
 import { createDraft, type MedicationDraft, toRuleDraft } from './medicationDraft';
 import { saveMedicationEdit } from './saveMedicationEdit';
@@ -70,6 +70,14 @@ test('starts a new plan today, and restores the start date with the stored type'
   const phased = { ...baseline, ...changeScheduleType(baseline, baseline, 'phased', TODAY) };
   expect(phased.startDate).toBe(TODAY);
   expect(changeScheduleType(phased, baseline, 'daily', TODAY).startDate).toBe('2027-01-01');
+});
+
+test('keeps the current day of a stored cycle when its length changes', () => {
+  const baseline = buildDraft({ type: 'cycle', startDate: '2027-04-07' });
+  expect(changeCycleLengths(baseline, baseline, { pauseDays: 4 }, TODAY)).toEqual({
+    pauseDays: 4,
+    startDate: '2027-06-02',
+  });
 });
 
 test.each<[RegExp, Partial<ScheduleRule>]>([

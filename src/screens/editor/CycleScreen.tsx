@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { changeCycleLengths } from '../../features/editor/draftEdits';
 import { getCycleDay, getCycleStart } from '../../features/editor/planDates';
 import { SCHEDULE_LIMITS } from '../../features/schedules/scheduleSchema';
 import { useToday } from '../../shared/store/clockSlice';
@@ -51,14 +52,18 @@ export function CycleScreen() {
               value={draft.activeDays}
               min={1}
               max={SCHEDULE_LIMITS.maxCycleDays}
-              onChange={value => updateDraft({ activeDays: value })}
+              onChange={value =>
+                updateDraft(changeCycleLengths(draft, baseline, { activeDays: value }, today))
+              }
             />
             <Stepper
               label={t(`cycle.pauseDays.${pauseKind}`)}
               value={draft.pauseDays}
               min={1}
               max={SCHEDULE_LIMITS.maxCycleDays}
-              onChange={value => updateDraft({ pauseDays: value })}
+              onChange={value =>
+                updateDraft(changeCycleLengths(draft, baseline, { pauseDays: value }, today))
+              }
             />
           </SplitRow>
         </ErrorAnchor>

@@ -68,6 +68,6 @@ export function RepeatSheet() {
 }
 
 const styles = StyleSheet.create({
-  intervalChip: { flexGrow: 1, minWidth: '30%' },
+  intervalChip: { minWidth: '31.2%', flexGrow: 1 },
   countChip: { flexGrow: 1 },
 });

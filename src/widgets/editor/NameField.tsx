@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { searchDrugNames } from '../../features/drugNames/searchDrugNames';
 import { findActiveDuplicate } from '../../features/editor/findActiveDuplicate';
 import { useMedications } from '../../features/medications/medicationsSlice';
+import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { spacing } from '../../shared/theme/metrics';
 import { Avatar } from '../../shared/ui/Avatar';
 import { Banner } from '../../shared/ui/Banner';
@@ -23,6 +24,7 @@ type NameFieldProps = {
 
 export function NameField({ hasSuggestions, onType, onComplete }: NameFieldProps) {
   const { t } = useTranslation('editor');
+  const styles = useStyles();
   const { id, baseline, draft, errors, updateDraft, validateFields } = useEditor();
   const duplicate = findActiveDuplicate(useMedications(), { id, name: draft.name });
   const suggestions = hasSuggestions
@@ -66,6 +68,7 @@ export function NameField({ hasSuggestions, onType, onComplete }: NameFieldProps
               label={name}
               accessibilityLabel={t('name.suggestion', { name })}
               onPress={() => selectSuggestion(name)}
+              style={styles.suggestion}
             />
           ))}
         </ChipGroup>
@@ -75,4 +78,7 @@ export function NameField({ hasSuggestions, onType, onComplete }: NameFieldProps
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: spacing.sm } });
+const useStyles = createThemedStyles(colors => ({
+  container: { gap: spacing.sm },
+  suggestion: { backgroundColor: colors.accentTint },
+}));

@@ -52,4 +52,4 @@ export function ScheduleSummary() {
   );
 }
 
-const styles = StyleSheet.create({ summary: { paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({ summary: { padding: spacing.xs } });

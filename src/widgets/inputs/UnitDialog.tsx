@@ -59,6 +59,6 @@ export function UnitDialog({ value, onSelect, onDismiss }: UnitDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: spacing.md },
+  chip: { minWidth: '31%', paddingHorizontal: spacing.md },
   customField: { marginVertical: spacing.sm },
 });
