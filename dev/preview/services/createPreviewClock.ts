@@ -20,7 +20,10 @@ function startMinuteTicks(clock: FakeClock) {
 export function createPreviewClock(params: PreviewParams): FakeClock {
   const { now, zone = Intl.DateTimeFormat().resolvedOptions().timeZone } = params;
   if (now) {
-    return createFakeClock({ now, zone });
+    // A millisecond passes with each tap, so that consecutive writes are ordered as on a phone.
+    let tapCount = 0;
+    document.addEventListener('pointerdown', () => tapCount++, { capture: true });
+    return createFakeClock({ now, zone, getTicks: () => tapCount });
   }
   const clock = createFakeClock({ now: DEFAULT_NOW, zone, getTicks: Date.now });
   clock.setNow(Date.now());
