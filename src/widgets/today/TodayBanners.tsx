@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { LapseBanner } from '../billing/LapseBanner';
 import { DuplicateNameBanner } from '../medications/DuplicateNameBanner';
 import { ReminderBanners } from '../reminders/ReminderBanners';
+import { SupplyBanners } from '../supply/SupplyBanners';
 import { PlanNotes } from './PlanNotes';
 
 export const TodayBanners = memo(function TodayBannersView() {
@@ -10,6 +11,7 @@ export const TodayBanners = memo(function TodayBannersView() {
     <>
       <ReminderBanners />
       <LapseBanner />
+      <SupplyBanners />
       <DuplicateNameBanner />
       <PlanNotes />
     </>
