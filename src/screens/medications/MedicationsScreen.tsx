@@ -15,6 +15,7 @@ import { TabScreen } from '../../shared/ui/screen/TabScreen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { LapseBanner } from '../../widgets/billing/LapseBanner';
 import { useAddMedication } from '../../widgets/billing/useAddMedication';
+import { DuplicateNameBanner } from '../../widgets/medications/DuplicateNameBanner';
 import { MedicationCard } from '../../widgets/medications/MedicationCard';
 import { useMedicationActions } from '../../widgets/medications/useMedicationActions';
 
@@ -54,6 +55,7 @@ export function MedicationsScreen() {
         />
       </Gutter>
       {filter === 'active' && <LapseBanner />}
+      {filter === 'active' && <DuplicateNameBanner />}
       {isError && (
         <Gutter>
           <Banner

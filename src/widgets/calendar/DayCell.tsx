@@ -21,7 +21,7 @@ type DayCellProps = {
   onSelect(date: LocalDate): void;
 };
 
-export const DayCell = memo(function DayCell(props: DayCellProps) {
+function DayCellContent(props: DayCellProps) {
   const { date, counts, isSelected, isToday, onSelect } = props;
   const { t } = useTranslation('calendar');
   const styles = useStyles();
@@ -48,7 +48,9 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       <DayMarkIcon mark={counts && getDayMark(counts)} />
     </Touchable>
   );
-});
+}
+
+export const DayCell = memo(DayCellContent);
 
 const useStyles = createThemedStyles(colors => ({
   cell: {

@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useMedications } from '../../features/medications/medicationsSlice';
+import { spacing } from '../../shared/theme/metrics';
+import { Banner } from '../../shared/ui/Banner';
 import { EmptyState } from '../../shared/ui/EmptyState';
-import { ErrorState } from '../../shared/ui/ErrorState';
 import { SkeletonList } from '../../shared/ui/SkeletonList';
 import { useAddMedication } from '../billing/useAddMedication';
 
@@ -11,11 +13,11 @@ type DayPlaceholderProps = { isLoading: boolean; isError: boolean; onRetry(): vo
 
 /** The content of a day's card while it has no rows. */
 export function DayPlaceholder({ isLoading, isError, onRetry }: DayPlaceholderProps) {
-  const { t } = useTranslation(['calendar', 'medications']);
+  const { t } = useTranslation(['calendar', 'medications', 'common']);
   const hasMedications = useMedications().length > 0;
   const addMedication = useAddMedication();
   if (isError) {
-    return <ErrorState isCompact onRetry={onRetry} />;
+    return <Banner tone="error" title={t('common:errorTitle')} message={t('common:errorMessage')} action={{ label: t('common:retry'), onPress: onRetry }} style={styles.banner} />;
   }
   if (isLoading) {
     return <SkeletonList />;
@@ -31,3 +33,7 @@ export function DayPlaceholder({ isLoading, isError, onRetry }: DayPlaceholderPr
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { margin: spacing.gutter },
+});
