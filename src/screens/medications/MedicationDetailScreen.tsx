@@ -22,6 +22,7 @@ export function MedicationDetailScreen({ navigation, route }: ScreenProps<'Medic
         medication && (
           <Button
             variant="text"
+            isCompact
             label={t('common:edit')}
             onPress={() => navigation.navigate('MedicationEditor', { medicationId })}
           />
