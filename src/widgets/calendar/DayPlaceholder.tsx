@@ -17,7 +17,15 @@ export function DayPlaceholder({ isLoading, isError, onRetry }: DayPlaceholderPr
   const hasMedications = useMedications().length > 0;
   const addMedication = useAddMedication();
   if (isError) {
-    return <Banner tone="error" title={t('common:errorTitle')} message={t('common:errorMessage')} action={{ label: t('common:retry'), onPress: onRetry }} style={styles.banner} />;
+    return (
+      <Banner
+        tone="error"
+        title={t('common:errorTitle')}
+        message={t('common:errorMessage')}
+        action={{ label: t('common:retry'), onPress: onRetry }}
+        style={styles.banner}
+      />
+    );
   }
   if (isLoading) {
     return <SkeletonList />;

@@ -15,6 +15,7 @@ import { Section } from '../../shared/ui/Section';
 import { SkeletonList } from '../../shared/ui/SkeletonList';
 import { LapseBanner } from '../billing/LapseBanner';
 import { usePausedMedicationIds } from '../billing/usePausedMedicationIds';
+import { SupplyCard } from '../supply/SupplyCard';
 import { AdherenceSection } from './AdherenceSection';
 import { MedicationHeading } from './MedicationHeading';
 import { RecentDosesSection } from './RecentDosesSection';
@@ -59,7 +60,9 @@ export function MedicationDetails({ medication, actions }: MedicationDetailsProp
         </Gutter>
       )}
       <ScheduleCard medication={medication} state={state} history={history} />
+      {active && medication.supply && <SupplyCard medicationId={id} />}
       {renderHistory()}
+      {active && !medication.supply && <SupplyCard medicationId={id} />}
       <Section title={t('detail.actions')}>
         <Card>
           {active && !isAsNeeded && (

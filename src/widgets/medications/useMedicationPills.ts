@@ -12,6 +12,7 @@ import { useFormatter } from '../../features/localization/useFormatter';
 import type { ScheduleState } from '../../features/medications/getScheduleState';
 import { describePlanPosition } from '../../features/schedules/describeSchedule';
 import type { PlanPosition } from '../../features/schedules/planPosition';
+import { useSupplyStatus } from '../../features/supply/useSupplyStatus';
 import { useToday } from '../../shared/store/clockSlice';
 import { skipToken } from '../../shared/store/defineQuery';
 import type { ProgressPill } from '../../shared/ui/ProgressPill';
@@ -24,7 +25,7 @@ export type PillCounts = { todayCounts?: DoseCounts; recentCounts?: DoseCounts }
 
 const UNKNOWN_PILL = { value: UNKNOWN_FIGURE, progress: 0 };
 
-/** Up to two figures: the state of today, then the plan's position or the adherence. */
+/** Up to two figures: today, then the first of low supply, plan, supply, adherence. */
 export function useMedicationPills(
   { current, position, milestone }: ScheduleState,
   { todayCounts, recentCounts }: PillCounts,
@@ -34,6 +35,13 @@ export function useMedicationPills(
   const today = useToday();
   const isAsNeeded = current.rule.type === 'asNeeded';
   const lastTakenAt = useLastTakenAt(isAsNeeded ? current.medicationId : skipToken).data;
+  const supply = useSupplyStatus(current.medicationId);
+  const supplyPill: Pill | null = supply && {
+    label: t('pills.supply'),
+    value: supply.text,
+    progress: supply.fillFraction,
+    tone: supply.isLow ? 'warning' : 'accent',
+  };
 
   function getTodayFigure(counts: DoseCounts) {
     const total = getScheduledCount(counts);
@@ -71,7 +79,7 @@ export function useMedicationPills(
     return [];
   }
   if (isAsNeeded) {
-    return [getLastTakenPill()];
+    return supplyPill ? [getLastTakenPill(), supplyPill] : [getLastTakenPill()];
   }
   const todayPill = {
     label: t('pills.today'),
@@ -81,5 +89,6 @@ export function useMedicationPills(
     label: t('pills.recent', { dayCount: OVERVIEW_DAYS }),
     ...(recentCounts ? getAdherenceFigure(recentCounts) : UNKNOWN_PILL),
   };
-  return [todayPill, position ? getPlanPill(position) : adherencePill];
+  const planPill = position && !supply?.isLow ? getPlanPill(position) : null;
+  return [todayPill, planPill ?? supplyPill ?? adherencePill];
 }
