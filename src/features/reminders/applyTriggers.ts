@@ -2,7 +2,7 @@ import type { Notifier, Trigger } from '../../shared/services/Notifier';
 import type { Services } from '../../shared/services/Services';
 import { isConfirmed } from '../doses/doseEvent';
 import { isSameContent } from './buildDoseNotification';
-import type { PlanInput } from './planReminders';
+import type { PlanInput } from './PlanInput';
 
 export type ApplyResult = {
   /** Planned triggers that the OS does not hold. */

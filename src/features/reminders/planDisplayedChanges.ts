@@ -1,8 +1,14 @@
 import type { NotificationContent } from '../../shared/services/Notifier';
 import { buildDoseNotification, isSameContent } from './buildDoseNotification';
-import { PAUSE_NOTICE_ID, TOP_UP_ID_PREFIX, UNSAVED_ID_PREFIX } from './buildNotices';
+import {
+  PAUSE_NOTICE_ID,
+  SUPPLY_ID_PREFIX,
+  TOP_UP_ID_PREFIX,
+  UNSAVED_ID_PREFIX,
+} from './buildNotices';
 import { parseDoseNotificationId } from './notificationId';
-import type { PlanInput, ReminderPlan } from './planReminders';
+import type { PlanInput } from './PlanInput';
+import type { ReminderPlan } from './planReminders';
 import { findDoses, MAX_REMINDER_AGE_MS } from './reminderDose';
 
 /** Android discards an app's new notifications while too many of them are displayed. */
@@ -18,6 +24,9 @@ function reviseNotice(notice: NotificationContent, input: PlanInput, plan: Remin
   if (notice.id.startsWith(TOP_UP_ID_PREFIX)) {
     // It stands for doses that got no reminder, so it stays until the user has seen the app.
     return input.isAppActive ? null : notice;
+  }
+  if (notice.id.startsWith(SUPPLY_ID_PREFIX)) {
+    return plan.supplyNotices.find(({ id }) => id === notice.id) ?? null;
   }
   if (notice.id === PAUSE_NOTICE_ID) {
     return input.pausedMedicationIds.length > 0 ? notice : null;

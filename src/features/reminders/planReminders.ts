@@ -2,12 +2,12 @@ import { resolveDateTime } from '../../shared/datetime/resolveInstant';
 import type { LocalDateTime } from '../../shared/datetime/types';
 import type { NotificationContent, Trigger } from '../../shared/services/Notifier';
 import { isConfirmed } from '../doses/doseEvent';
-import type { Formatter } from '../localization/formatter';
 import { buildDoseNotification, buildDoseTrigger, isSameContent } from './buildDoseNotification';
 import { buildTopUpTrigger } from './buildNotices';
 import { parseDoseNotificationId } from './notificationId';
+import type { PlanInput } from './PlanInput';
+import { planSupplyTriggers } from './planSupplyTriggers';
 import { projectReminderDoses } from './projectReminderDoses';
-import type { ReminderSources } from './readReminderSources';
 import { type DosesById, findDoses, type OpenDose } from './reminderDose';
 import {
   recordDeliveries,
@@ -17,21 +17,12 @@ import {
 } from './reminderLedger';
 import { selectTriggerTimes, TRIGGER_BUDGET } from './selectTriggerTimes';
 
-export type PlanInput = ReminderSources & {
-  ledger: ReminderLedger;
-  pending: readonly Trigger[];
-  displayed: readonly NotificationContent[];
-  /** False after a cold start, when a listed trigger can have lost its alarm. */
-  areAlarmsIntact: boolean;
-  isAppActive: boolean;
-  formatter: Formatter;
-};
-
 export type ReminderPlan = {
   /** Every trigger that should exist, in chronological order. Overdue ones are already pending. */
   triggers: Trigger[];
   ledger: ReminderLedger;
   doses: DosesById;
+  supplyNotices: NotificationContent[];
   /** The time of the last dose up to which every dose has a reminder. */
   scheduledThrough: LocalDateTime | null;
 };
@@ -78,6 +69,7 @@ export function planReminders(input: PlanInput): ReminderPlan {
   }));
   const doses = new Map(storedDoses.map(dose => [dose.id, dose]));
   const overdue = reviewOverdueTriggers(input, doses);
+  const supply = planSupplyTriggers(input);
 
   const { dosesByTime, firstOmittedDose, lastCoveredDose } = selectTriggerTimes(
     [
@@ -86,12 +78,13 @@ export function planReminders(input: PlanInput): ReminderPlan {
     ],
     {
       now: now.instant,
-      capacity: TRIGGER_BUDGET - overdue.kept.length,
+      capacity: TRIGGER_BUDGET - overdue.kept.length - supply.triggers.length,
       deliveredTimes: ledger.deliveredTimes,
     },
   );
   const triggers = [
     ...overdue.kept,
+    ...supply.triggers,
     ...dosesByTime.map(([fireAt, dosesAtTime]) => buildDoseTrigger(fireAt, dosesAtTime, formatter)),
     ...(firstOmittedDose ? [buildTopUpTrigger(firstOmittedDose.dueAt, input.defaultSound)] : []),
   ];
@@ -99,6 +92,7 @@ export function planReminders(input: PlanInput): ReminderPlan {
     triggers: triggers.sort((first, second) => first.fireAt - second.fireAt),
     ledger: {
       ...ledger,
+      supplyNotices: supply.records,
       deliveredTimes: [...ledger.deliveredTimes, ...overdue.replaced.map(({ fireAt }) => fireAt)],
       outbox: [
         // An entry that is still ahead has been planned again.
@@ -107,6 +101,7 @@ export function planReminders(input: PlanInput): ReminderPlan {
       ],
     },
     doses,
+    supplyNotices: supply.notices,
     scheduledThrough: lastCoveredDose?.scheduledAt ?? null,
   };
 }

@@ -2,12 +2,14 @@ import { readClock } from '../../shared/datetime/clockReading';
 import type { Services } from '../../shared/services/Services';
 import type { AppThunk } from '../../shared/store/thunk';
 import { getFormatter } from '../localization/formatter';
+import { planSupplyNotices } from '../supply/planSupplyNotices';
 import { applyTriggers } from './applyTriggers';
 import { buildPauseNotice } from './buildNotices';
 import { configureNotifier } from './configureNotifier';
 import { flushOutbox } from './flushOutbox';
 import { planDisplayedChanges } from './planDisplayedChanges';
-import { type PlanInput, planReminders, type ReminderPlan } from './planReminders';
+import type { PlanInput } from './PlanInput';
+import { planReminders, type ReminderPlan } from './planReminders';
 import { readReminderSources } from './readReminderSources';
 import {
   listDoseTriggerTimes,
@@ -19,7 +21,7 @@ import { remindersUpdated, selectReminders } from './remindersSlice';
 
 /** The clock is read after the OS's lists, so a trigger missing from them is never still ahead. */
 async function readSnapshot(
-  { notifier, database, clock }: Services,
+  { notifier, database, clock, logger }: Services,
   cached: ReminderLedger | null,
 ) {
   const pending = await notifier.getPendingTriggers();
@@ -33,7 +35,12 @@ async function readSnapshot(
       ...[...overdue, ...displayed].flatMap(({ eventIds }) => eventIds),
       ...ledger.outbox.map(({ eventId }) => eventId),
     ]);
-    return { ...sources, pending, displayed, ledger, persistedLedger };
+    // A fault in the supply forecast must not stop dose reminders.
+    const supplyNotices = await planSupplyNotices(tx, sources.medications, now).catch(error => {
+      logger.logError('plan supply notices', error);
+      return [];
+    });
+    return { ...sources, supplyNotices, pending, displayed, ledger, persistedLedger };
   });
 }
 
@@ -95,9 +102,7 @@ function synchronizeNotifier(): AppThunk<ReminderLedger | null> {
       scheduledTimes: listDoseTriggerTimes(plan.triggers),
       outbox: await flushOutbox(services, outbox, plan.doses),
       pausedMedicationIds: await announcePause(services, input, permission === 'granted'),
-      supplyNoticeTimes: Object.fromEntries(
-        Object.entries(plan.ledger.supplyNoticeTimes).filter(([id]) => !missingIds.includes(id)),
-      ),
+      supplyNotices: plan.ledger.supplyNotices.filter(({ id }) => !missingIds.includes(id)),
     };
     dispatch(
       remindersUpdated({

@@ -15,6 +15,13 @@ const MAX_CLOCK_CORRECTION_MS = 3 * MS_PER_HOUR;
 /** A reminder without a trigger. The app displays it once `dueAt` has passed. */
 export type OutboxEntry = { eventId: string; dueAt: number; kind: 'late' | 'zone' };
 
+export type SupplyNoticeRecord = {
+  id: string;
+  medicationId: string;
+  fireAt: number;
+  isDelivered: boolean;
+};
+
 /** What the OS cannot report: which reminders it has delivered. Instants are epoch milliseconds. */
 export type ReminderLedger = {
   /** The zone in which the triggers were planned. */
@@ -27,8 +34,7 @@ export type ReminderLedger = {
   outbox: OutboxEntry[];
   /** The medications whose pause has been announced. */
   pausedMedicationIds: string[];
-  /** By notification id, the instant of each supply notice, pending or delivered. */
-  supplyNoticeTimes: Record<string, number>;
+  supplyNotices: SupplyNoticeRecord[];
 };
 
 export const storedLedger = defineStoredValue<ReminderLedger>('reminderLedger', {
@@ -38,7 +44,7 @@ export const storedLedger = defineStoredValue<ReminderLedger>('reminderLedger', 
   dueAtOverrides: {},
   outbox: [],
   pausedMedicationIds: [],
-  supplyNoticeTimes: {},
+  supplyNotices: [],
 });
 
 export function listDoseTriggerTimes(notifications: readonly NotificationContent[]): number[] {
