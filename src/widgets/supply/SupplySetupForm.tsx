@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -24,6 +24,7 @@ import { Stepper } from '../../shared/ui/Stepper';
 import { Text } from '../../shared/ui/Text';
 import { SheetMedicationHeader } from '../doses/SheetMedicationHeader';
 import { AmountField } from '../inputs/AmountField';
+import { DiscardGuard } from '../inputs/DiscardGuard';
 import { UnitField } from '../inputs/UnitField';
 import { StopTrackingButton } from './StopTrackingButton';
 import { useSupplyChange } from './useSupplyChange';
@@ -44,9 +45,17 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
   const [initialValues] = useState(() => getInitialFormValues(dose, status, formatter));
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const { errors, result } = parseSupplyForm(values, initialValues, dose, status, formatter);
   const { rule } = medication.schedule;
   const hasPlacebo = rule.type === 'cycle' && rule.cycle.pauseKind === 'placebo';
+
+  // `DiscardGuard` has to be disabled before `onSaved` navigates.
+  useEffect(() => {
+    if (isSaved) {
+      onSaved?.();
+    }
+  }, [isSaved, onSaved]);
 
   const changeValues = (changes: Partial<SupplyFormValues>) =>
     setValues(current => ({ ...current, ...changes }));
@@ -55,9 +64,7 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
     setIsSubmitted(true);
     if (result) {
       const count = result.quantity === null ? null : { id: countId, quantity: result.quantity };
-      if (await applyChange(saveSupplySettings(medication.id, result.settings, count))) {
-        onSaved?.();
-      }
+      setIsSaved(await applyChange(saveSupplySettings(medication.id, result.settings, count)));
     }
   }
 
@@ -115,6 +122,7 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
         </Section>
       )}
       {status?.kind === 'unitChanged' && <StopTrackingButton medicationId={medication.id} />}
+      <DiscardGuard isEnabled={values !== initialValues && !isSaved} />
     </StackScreen>
   );
 }
