@@ -7,7 +7,8 @@ export const MAX_BACKUP_MEGABYTES = 200;
 /** The records are validated separately, in slices. */
 export const backupEnvelopeSchema = z.object({
   version: z.int().positive(),
-  createdAt: z.iso.datetime({ offset: true }).nullish(),
+  /** Only displayed, so an unreadable value does not block a restore. */
+  createdAt: z.iso.datetime({ offset: true }).nullable().catch(null),
   records: z.array(z.unknown()),
 });
 
