@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { CatalogEntry } from '../support/catalog';
-import { pickDateTime } from '../support/preview';
+import { pickDateTime, setLocalTime } from '../support/preview';
 
 type Name = string | RegExp;
 
@@ -37,6 +37,12 @@ async function pickValue(page: Page, buttonName: Name, value: string) {
 async function selectType(page: Page, type: RegExp) {
   await press(page, /^Schedule, /);
   await press(page, type, 'radio');
+}
+
+/** Changes the stored medication as sync would. Moving the clock causes the refresh. */
+async function changeStoredData(page: Page, sql: string) {
+  await page.evaluate(statement => window.doseday.services.database.execute(statement), sql);
+  await setLocalTime(page, '2027-06-10T07:01');
 }
 
 function defineEntry(
@@ -153,6 +159,16 @@ export const entries: CatalogEntry[] = [
   defineEntry('pending-change', { scenario: 'pending-change' }, page =>
     editMedication(page, 'Metformin'),
   ),
+  defineEntry('changed-elsewhere', { scenario: 'two-doses' }, async page => {
+    await editMedication(page, 'Metformin');
+    await changeStoredData(page, "UPDATE medications SET name = 'Metformin XR'");
+    await page.getByText(/changed on another device/).waitFor();
+  }),
+  defineEntry('deleted-elsewhere', { scenario: 'two-doses' }, async page => {
+    await editMedication(page, 'Metformin');
+    await changeStoredData(page, 'DELETE FROM medications');
+    await page.getByText('Deleted on another device').waitFor();
+  }),
   defineEntry('read-only', { scenario: 'lapsed' }, page => editMedication(page, 'Prednisolone')),
   defineEntry('long-text', { scenario: 'long-text' }, page => editMedication(page, 'Carbidopa')),
   defineEntry('discard', EMPTY, async page => {

@@ -8,7 +8,7 @@ import { getLastDate } from '../schedules/planPosition';
 import { findNextSlots } from '../schedules/revisionTimeline';
 import { isSameRule, previewRevisions, requiresStartChoice } from '../schedules/scheduleEdit';
 import type { ScheduleRule } from '../schedules/scheduleSchema';
-import { findDosesAround, type StartPreview } from './startChoice';
+import { findDosesAround } from './startChoice';
 
 /** Why `rule` has no dose from `today` on. Null when it has one, or needs none. */
 export function describeEmptySchedule(rule: ScheduleRule, today: LocalDate): string | null {
@@ -49,27 +49,4 @@ export function describeOutlook(
         dateTime: formatter.formatRelativeDateTime(nextDose.scheduledAt, today, true),
       })
     : i18n.t('editor:outlook.noFurtherDose');
-}
-
-/** One line per dose. Amounts are included when they differ. */
-export function describeStartPreview(
-  { lastDose, nextDoses }: StartPreview,
-  today: LocalDate,
-  formatter: Formatter,
-): string {
-  const formatAmount = ({ amount, unit }: Dose) => formatter.formatAmount(amount, unit);
-  const amounts = new Set([...(lastDose ? [lastDose] : []), ...nextDoses].map(formatAmount));
-  const describeDose = (dose: Dose) =>
-    [
-      formatter.formatRelativeDateTime(dose.scheduledAt, today, true),
-      ...(amounts.size > 1 ? [formatAmount(dose)] : []),
-      ...(dose.status === 'pending' ? [] : [i18n.t(`editor:start.status.${dose.status}`)]),
-    ].join(i18n.t('format:listSeparator'));
-  const nextLines = nextDoses.map((dose, index) =>
-    i18n.t(`editor:start.${index === 0 ? 'nextDose' : 'laterDose'}`, { dose: describeDose(dose) }),
-  );
-  return [
-    ...(lastDose ? [i18n.t('editor:start.lastDose', { dose: describeDose(lastDose) })] : []),
-    ...(nextLines.length > 0 ? nextLines : [i18n.t('editor:outlook.noFurtherDose')]),
-  ].join('\n');
 }

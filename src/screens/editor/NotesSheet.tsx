@@ -1,7 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { MEDICATION_LIMITS } from '../../features/medications/medicationSchema';
+import { durations } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { Sheet } from '../../shared/ui/sheet/Sheet';
 import { useSheet } from '../../shared/ui/sheet/useSheet';
@@ -12,6 +14,16 @@ export function NotesSheet() {
   const { t } = useTranslation(['editor', 'common']);
   const sheet = useSheet();
   const { draft, errors, updateDraft, validateFields } = useEditor();
+  const inputRef = useRef<TextInput>(null);
+
+  // `autoFocus` would focus the input while the sheet is still off screen.
+  useEffect(() => {
+    if (sheet.isClosing) {
+      return undefined;
+    }
+    const timer = setTimeout(() => inputRef.current?.focus(), durations.slow);
+    return () => clearTimeout(timer);
+  }, [sheet.isClosing]);
 
   function changeNotes(notes: string) {
     updateDraft({ notes });
@@ -21,6 +33,7 @@ export function NotesSheet() {
   return (
     <Sheet controller={sheet} title={t('notes.label')}>
       <TextField
+        ref={inputRef}
         label={t('notes.field')}
         placeholder={t('notes.placeholder')}
         value={draft.notes}
@@ -29,7 +42,6 @@ export function NotesSheet() {
           max: MEDICATION_LIMITS.maxNotesLength,
         })}
         error={errors.notes?.message}
-        autoFocus
         multiline
         onChangeText={changeNotes}
         inputStyle={styles.input}

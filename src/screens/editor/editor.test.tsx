@@ -159,6 +159,7 @@ test('asks when a change starts, and preselects the start that keeps today’s d
   await pickValue(app, 'Change 20:00', '19:00');
   await app.press('Save');
   expect(screen.getByRole('radio', { name: /^Tomorrow/ })).toBeChecked();
+  expect(screen.getByText(/Next: tomorrow at 08:00, 12 hours later/)).toBeOnTheScreen();
 
   await app.press('Save change');
   const [medication] = await readStored(app);

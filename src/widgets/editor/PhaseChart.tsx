@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(colors => ({
   labeledChart: { minHeight: MAX_BAR_HEIGHT + 44, gap: spacing.xs },
   labeledColumn: { minWidth: '15%', gap: spacing.xs },
   bar: { borderRadius: spacing.sm, backgroundColor: colors.accentFill },
-  pastBar: { backgroundColor: colors.icon },
+  pastBar: { borderWidth: 1, borderColor: colors.accentFill, backgroundColor: colors.accentTint },
   emptyBar: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -58,7 +58,6 @@ export function StartChoiceForm({ change, onConfirm }: StartChoiceFormProps) {
               ? t('start.onDate', { date: formatter.formatRelativeDate(laterDate, today) })
               : t('start.later')
           }
-          value={laterDate ? t('start.changeDate') : undefined}
           preview={laterDate ? previewStart(change, laterDate) : undefined}
           isSelected={laterDate !== null}
           onPress={pickLaterDate}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { describeStartPreview } from '../../features/editor/describeOutlook';
+import { describeStartPreview } from '../../features/editor/describeStartPreview';
 import type { StartPreview } from '../../features/editor/startChoice';
 import { useFormatter } from '../../features/localization/useFormatter';
 import { useToday } from '../../shared/store/clockSlice';
@@ -12,7 +12,6 @@ type StartOptionProps = {
   title: string;
   /** Undefined while the option has no date. */
   preview: StartPreview | undefined;
-  value?: string;
   isSelected: boolean;
   onPress(): unknown;
 };
@@ -34,5 +33,5 @@ export function StartOption({ preview, ...props }: StartOptionProps) {
 const useStyles = createThemedStyles(colors => ({
   option: { borderRadius: radii.control, borderWidth: 2, borderColor: colors.fill },
   selected: { borderColor: colors.accentFill },
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
 }));
