@@ -12,6 +12,7 @@ import { TabScreen } from '../../shared/ui/screen/TabScreen';
 import { Section } from '../../shared/ui/Section';
 import { Text } from '../../shared/ui/Text';
 import { AppLockRow } from '../../widgets/appLock/AppLockRow';
+import { BackupSettingsRow } from '../../widgets/backup/BackupSettingsRow';
 import { PAID_FEATURE_ICONS } from '../../widgets/billing/paidFeatureIcons';
 import { PlusCard } from '../../widgets/billing/PlusCard';
 import { RestorePurchaseRow } from '../../widgets/billing/RestorePurchaseRow';
@@ -43,6 +44,7 @@ export function SettingsScreen() {
         <Card>
           <AppLockRow />
           <SyncSettingsRow />
+          <BackupSettingsRow />
           <ListRow
             icon={PAID_FEATURE_ICONS.csvExport}
             title={t('csvExport:title')}
