@@ -93,6 +93,7 @@ export const entries: CatalogEntry[] = [
 
   createEntry('medications', 'typical', [medications]),
   createEntry('medications-states', 'schedule-states', [medications]),
+  createEntry('medications-supply', 'supply-as-needed', [medications]),
   createEntry('medications-swipe', 'typical', [medications, swipeMedication]),
   createEntry('medications-lapsed', 'lapsed', [medications]),
   createEntry('medications-long-text', 'long-text', [medications]),
@@ -110,6 +111,7 @@ export const entries: CatalogEntry[] = [
     ...openDetail('Microgynon'),
     press('radio', '90 days'),
   ]),
+  createEntry('medication-supply', 'supply-low', openDetail('Metformin')),
   createEntry('medication-as-needed', 'schedule-states', openDetail('Ibuprofen')),
   createEntry('medication-later-change', 'schedule-states', openDetail('Sertraline')),
   createEntry('medication-long-text', 'long-text', openDetail('Carbidopa')),

@@ -32,6 +32,11 @@ test('each card states where its schedule stands', async () => {
   expect(getButton(/^Folic acid, .*Starts Sun,? 20 Jun/)).toBeOnTheScreen();
 });
 
+test('a tracked supply replaces the adherence figure', async () => {
+  await openMedications('supply-low');
+  expect(getButton(/^Metformin, .*Today, 0 of 2, Supply left, 4 days$/)).toBeOnTheScreen();
+});
+
 test('a swipe action archives after a confirmation', async () => {
   const app = await openMedications('two-doses');
   const nativeEvent = { actionName: 'Archive' };
