@@ -126,6 +126,14 @@ describe('the question about a dose before the medication was added', () => {
     expect((await app.readEvents()).map(e => e.actionAt)).toEqual(['2027-06-10T07:00', null, null]);
   });
 
+  it('keeps its space during a double tap on the dose’s check button', async () => {
+    const app = await renderApp({ scenario: 'just-added', now: '2027-06-10T08:30' });
+    await app.press('Mark Metformin at 08:00 as taken');
+    expect(screen.getByRole('button', { name: /^Yes, taken/ })).toBeDisabled();
+    await app.advanceTimers(DOUBLE_TAP_MS);
+    expect(screen.queryByRole('button', { name: /^Yes, taken/ })).toBeNull();
+  });
+
   it('is not asked again after No and a restart', async () => {
     const app = await renderWithNewMedication();
     await app.press('No, not taken: Metformin at 07:00');

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_TIMEOUT_MS = 450;
+export const DOUBLE_TAP_TIMEOUT_MS = 450;
 
 /** Resolves once a further tap can no longer be the second half of a double tap. */
 export function waitForDoubleTapTimeout(): Promise<void> {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DoseEvent } from '../../features/doses/doseEvent';
@@ -7,33 +7,51 @@ import { dismissDoseQuestion } from '../../features/doses/earlierDoseQuestions';
 import { getEarlier } from '../../shared/datetime/localDate';
 import { useNow } from '../../shared/store/clockSlice';
 import { useDoseFeedback } from '../doses/useDoseFeedback';
-import { waitForDoubleTapTimeout } from '../doses/waitForDoubleTapTimeout';
+import { DOUBLE_TAP_TIMEOUT_MS, waitForDoubleTapTimeout } from '../doses/waitForDoubleTapTimeout';
 import { DoseQuestion } from './DoseQuestion';
+
+/**
+ * Keeps a question briefly after it is settled, here or by its row's check button, so that the
+ * second half of a double tap reaches neither the next question nor a row that moved up.
+ */
+function useDisplayedDose(currentDose: DoseEvent | undefined) {
+  const [dose, setDose] = useState(currentDose);
+  if (!dose && currentDose) {
+    setDose(currentDose);
+  }
+  const isStale = dose?.id !== currentDose?.id;
+
+  useEffect(() => {
+    if (!isStale) {
+      return;
+    }
+    const timer = setTimeout(() => setDose(currentDose), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [currentDose, isStale]);
+
+  return { dose, isStale };
+}
 
 /** Asks about `doses` one at a time. */
 export function DoseQuestions({ doses }: { doses: readonly DoseEvent[] }) {
   const { t } = useTranslation('doses');
   const now = useNow();
   const { saveChange, showUndoToast } = useDoseFeedback();
-  // An answered question stays briefly, so that a double tap cannot answer the next one.
-  const [answeredDose, setAnsweredDose] = useState<DoseEvent | null>(null);
-  const dose = answeredDose ?? doses[0];
+  const { dose, isStale } = useDisplayedDose(doses[0]);
   if (!dose) {
     return null;
   }
 
   const saveAnswer = async (isTaken: boolean, name: string) => {
-    setAnsweredDose(dose);
     const takenAt = getEarlier(dose.scheduledAt, now.dateTime);
     const [changedIds] = await Promise.all([
       isTaken ? saveChange(takeDose(dose.id, takenAt)) : saveChange(dismissDoseQuestion(dose)),
       waitForDoubleTapTimeout(),
     ]);
-    setAnsweredDose(null);
     if (changedIds && changedIds.length > 0) {
       showUndoToast(t('toast.taken', { name }), undoDoses(changedIds));
     }
   };
 
-  return <DoseQuestion dose={dose} isDisabled={answeredDose !== null} onAnswer={saveAnswer} />;
+  return <DoseQuestion dose={dose} isDisabled={isStale} onAnswer={saveAnswer} />;
 }
