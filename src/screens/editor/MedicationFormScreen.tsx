@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -25,8 +24,7 @@ export function MedicationFormScreen() {
   const plus = useSetting('plus');
   const isLargeText = useIsLargeText();
   const isKeyboardOpen = useKeyboardHeight() > 0;
-  const { changedFields, isDeleted, medication, saveDraft, saveStatus } = useEditor();
-  const [rejectedSubmitCount, setRejectedSubmitCount] = useState(0);
+  const { changedFields, isDeleted, medication, saveDraft, saveStatus, submitCount } = useEditor();
   const isReadOnly = medication !== undefined && isPlanReadOnly(medication, changedFields, plus);
   // Pinned, the summary would leave too little room for the fields.
   const isSummaryPinned = !isLargeText && !isKeyboardOpen;
@@ -34,7 +32,6 @@ export function MedicationFormScreen() {
   function submitForm() {
     Keyboard.dismiss();
     return saveDraft({
-      onInvalid: () => setRejectedSubmitCount(count => count + 1),
       onStartChoiceRequired: () => navigation.navigate('EditorStartChoice'),
     });
   }
@@ -42,7 +39,7 @@ export function MedicationFormScreen() {
   return (
     <FormScreen
       title={t(medication || isDeleted ? 'editTitle' : 'newTitle')}
-      rejectedSubmitCount={rejectedSubmitCount}
+      submitCount={submitCount}
       footer={
         <>
           {saveStatus === 'failed' ? (

@@ -10,10 +10,10 @@ type FormScreenProps = PropsWithChildren<{
   title: string;
   footer: ReactNode;
   /** Each increment scrolls to the topmost invalid `ErrorAnchor`. */
-  rejectedSubmitCount: number;
+  submitCount: number;
 }>;
 
-export function FormScreen({ rejectedSubmitCount, children, ...props }: FormScreenProps) {
+export function FormScreen({ submitCount, children, ...props }: FormScreenProps) {
   const { isReducedMotion } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -21,7 +21,7 @@ export function FormScreen({ rejectedSubmitCount, children, ...props }: FormScre
 
   useEffect(() => {
     const content = contentRef.current;
-    if (rejectedSubmitCount === 0 || !content) {
+    if (submitCount === 0 || !content) {
       return;
     }
     let minTop = Infinity;
@@ -32,7 +32,7 @@ export function FormScreen({ rejectedSubmitCount, children, ...props }: FormScre
         scrollRef.current?.scrollTo({ y, animated: !isReducedMotion });
       });
     }
-  }, [invalidViews, isReducedMotion, rejectedSubmitCount]);
+  }, [invalidViews, isReducedMotion, submitCount]);
 
   return (
     <StackScreen {...props} scrollRef={scrollRef}>

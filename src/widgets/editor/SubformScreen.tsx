@@ -32,7 +32,7 @@ export function SubformScreen({ fields, hasLocalError, ...props }: SubformScreen
   return (
     <FormScreen
       {...props}
-      rejectedSubmitCount={rejectedSubmitCount}
+      submitCount={rejectedSubmitCount}
       footer={<Button label={t('done')} variant="tinted" onPress={submitFields} />}
     />
   );

@@ -31,7 +31,7 @@ export function useDraftForm(medication: Medication | undefined) {
     defaultValues: baseline,
     resolver,
   });
-  const { errors } = formState;
+  const { errors, submitCount } = formState;
   const draft = watch();
 
   useEffect(() => {
@@ -58,6 +58,7 @@ export function useDraftForm(medication: Medication | undefined) {
     draft,
     baseline,
     errors,
+    submitCount,
     isRebased,
     changedFields: listChangedFields(baseline, draft),
     handleSubmit,

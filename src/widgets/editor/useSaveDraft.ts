@@ -21,7 +21,6 @@ export type SaveStatus = 'idle' | 'saving' | 'saved' | 'failed';
 export type SaveRequest = {
   /** Undefined until the user has chosen. */
   startsOn?: StartsOn;
-  onInvalid?(): void;
   onStartChoiceRequired?(): void;
 };
 
@@ -88,7 +87,6 @@ export function useSaveDraft(form: DraftForm, medication: Medication | undefined
 
   return {
     saveStatus,
-    saveDraft: (request: SaveRequest) =>
-      form.handleSubmit(input => saveInput(input, request), request.onInvalid)(),
+    saveDraft: (request: SaveRequest) => form.handleSubmit(input => saveInput(input, request))(),
   };
 }
