@@ -12,6 +12,7 @@ export type FakeHomeWidgetStorage = HomeWidgetStorage &
   FaultControls<StorageMethod> & {
     getSnapshot(): string | null;
     getWriteCount(): number;
+    getActionFiles(): HomeWidgetActionFile[];
     /** Records a tap, as the iOS widget does. */
     addActionFile(file: HomeWidgetActionFile): void;
     /** Opens a dose from the widget. With no subscriber, the next one receives the link. */
@@ -55,6 +56,7 @@ export function createFakeHomeWidgetStorage(): FakeHomeWidgetStorage {
 
     getSnapshot: () => snapshot,
     getWriteCount: () => writeCount,
+    getActionFiles: () => [...actionFiles.values()],
     addActionFile: file => void actionFiles.set(file.name, file),
     openDoseLink(eventId) {
       if (doseLinks.getListenerCount() === 0) {

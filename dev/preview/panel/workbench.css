@@ -222,3 +222,15 @@
   overflow: hidden;
   text-overflow: ellipsis;
 }
+
+.home-widgets {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
+
+.home-widgets > div {
+  max-width: 100%;
+  border-radius: 24px;
+  box-shadow: 0 2px 10px rgb(0 0 0 / 20%);
+}

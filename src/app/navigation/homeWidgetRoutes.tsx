@@ -1,1 +1,4 @@
-export const homeWidgetRoutes = <></>;
+import { HomeWidgetScreen } from '../../screens/homeWidget/HomeWidgetScreen';
+import { RootStack } from './RootStack';
+
+export const homeWidgetRoutes = <RootStack.Screen name="HomeWidget" component={HomeWidgetScreen} />;
