@@ -1,5 +1,6 @@
 // Checks the native projects as far as is possible without Xcode and the Android SDK.
 const { checkAndroidReferences } = require('./checks/checkAndroidReferences');
+const { checkAppExtensions } = require('./checks/checkAppExtensions');
 const { checkAutolinking } = require('./checks/checkAutolinking');
 const { checkCodegen } = require('./checks/checkCodegen');
 const { checkIosResources } = require('./checks/checkIosResources');
@@ -16,6 +17,7 @@ const CHECKS = {
   'XML and plist syntax': checkXml,
   'Android references': checkAndroidReferences,
   'Xcode project': checkXcodeProject,
+  'iOS app extensions': checkAppExtensions,
   'iOS resources': checkIosResources,
 };
 

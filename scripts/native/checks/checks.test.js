@@ -4,11 +4,13 @@ const path = require('node:path');
 
 const { findFiles, PROJECT_ROOT, readText } = require('../projectFiles');
 const { checkAndroidReferences } = require('./checkAndroidReferences');
+const { checkAppExtensions } = require('./checkAppExtensions');
 const { checkIosResources } = require('./checkIosResources');
 const { checkSwift, checkXml } = require('./checkSyntax');
 const { checkXcodeProject } = require('./checkXcodeProject');
 
 const ANDROID_MAIN = 'android/app/src/main';
+const XCODE_PROJECT = 'ios/Doseday.xcodeproj/project.pbxproj';
 
 let root;
 
@@ -57,12 +59,44 @@ test.each([
   [
     'a dangling Xcode object id',
     checkXcodeProject,
-    replaceText(
-      'ios/Doseday.xcodeproj/project.pbxproj',
-      /productReference = \w+/,
-      `productReference = ${'A'.repeat(24)}`,
-    ),
+    replaceText(XCODE_PROJECT, /productReference = \w+/, `productReference = ${'A'.repeat(24)}`),
     'A'.repeat(24),
+  ],
+  [
+    'a missing widget preview',
+    checkAndroidReferences,
+    replaceText(`${ANDROID_MAIN}/res/xml/doseday_widget.xml`, 'widget_preview', 'preview'),
+    '@drawable/preview',
+  ],
+  [
+    'an extension that is not embedded',
+    checkAppExtensions,
+    replaceText(XCODE_PROJECT, 'dstSubfolderSpec = 13', 'dstSubfolderSpec = 10'),
+    'is not embedded',
+  ],
+  [
+    'an extension that the app does not depend on',
+    checkAppExtensions,
+    replaceText(XCODE_PROJECT, /\w+ \/\* PBXTargetDependency \*\/,/, ''),
+    'is not a dependency',
+  ],
+  [
+    'an extension with another version',
+    checkAppExtensions,
+    replaceText(XCODE_PROJECT, /MARKETING_VERSION = [^;]+/, 'MARKETING_VERSION = 99.0.0'),
+    'MARKETING_VERSION',
+  ],
+  [
+    'an extension with an unrelated bundle identifier',
+    checkAppExtensions,
+    replaceText(XCODE_PROJECT, 'com.doseday.app.widget', 'com.doseday.widget'),
+    'PRODUCT_BUNDLE_IDENTIFIER',
+  ],
+  [
+    'an extension outside the App Group',
+    checkAppExtensions,
+    replaceText('ios/DosedayWidget/DosedayWidget.entitlements', 'group.com', 'group.org'),
+    'App Group',
   ],
   [
     'a font in no target',

@@ -42,8 +42,9 @@ function readXcodeProject(root) {
   ];
 
   const targets = project.targets
-    .map(id => objects[id])
+    .map(id => ({ id, ...objects[id] }))
     .map(target => ({
+      id: target.id,
       name: target.name,
       sourceFiles: getPhaseFiles(target, 'PBXSourcesBuildPhase'),
       resourceFiles: getPhaseFiles(target, 'PBXResourcesBuildPhase'),

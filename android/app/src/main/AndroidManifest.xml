@@ -55,6 +55,23 @@
             </intent-filter>
         </receiver>
 
+        <receiver
+            android:name=".homewidget.DosedayWidget"
+            android:exported="false"
+            android:label="@string/widget_label">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+                <action android:name="${applicationId}.WIDGET_CLICK" />
+            </intent-filter>
+            <meta-data
+                android:name="android.appwidget.provider"
+                android:resource="@xml/doseday_widget" />
+        </receiver>
+
+        <receiver
+            android:name=".homewidget.RedrawAlarmReceiver"
+            android:exported="false" />
+
         <service
             android:name=".refresh.RefreshJobService"
             android:exported="false"
