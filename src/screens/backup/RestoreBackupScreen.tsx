@@ -39,7 +39,6 @@ export function RestoreBackupScreen({ navigation }: ScreenProps<'RestoreBackup'>
         <>
           {step.hasFailed && <Banner tone="error" message={t('restore.failed')} />}
           <Button label={t('restore.action')} onPress={confirmRestore} />
-          <Button variant="text" label={t('restore.chooseAnother')} onPress={chooseFile} />
         </>
       );
     }
@@ -50,6 +49,9 @@ export function RestoreBackupScreen({ navigation }: ScreenProps<'RestoreBackup'>
   return (
     <StackScreen title={t('restore.title')} footer={renderFooter()}>
       <RestoreStepContent step={step} />
+      {step.name === 'review' && !isRestoring && (
+        <Button variant="text" label={t('restore.chooseAnother')} onPress={chooseFile} />
+      )}
     </StackScreen>
   );
 }
