@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDoseLogRowCount, useFirstDoseLogDate } from '../../features/csvExport/doseLogQueries';
 import { getPresetRange, isRangeReversed } from '../../features/csvExport/rangePresets';
+import { writeCsvFile } from '../../features/csvExport/writeCsvFile';
+import { useServices } from '../../shared/services/ServicesContext';
 import { useToday } from '../../shared/store/clockSlice';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { StackScreen } from '../../shared/ui/screen/StackScreen';
@@ -11,13 +13,14 @@ import { useRequirePlus } from '../../widgets/billing/useRequirePlus';
 import { DateRangeCard, type RangeSelection } from '../../widgets/csvExport/DateRangeCard';
 import { ExportActions } from '../../widgets/csvExport/ExportActions';
 import { ExportSummaryCard } from '../../widgets/csvExport/ExportSummaryCard';
-import { useCsvExport } from '../../widgets/csvExport/useCsvExport';
+import { useFileExport } from '../../widgets/fileExport/useFileExport';
 
 export function CsvExportScreen() {
   const { t } = useTranslation('csvExport');
   const today = useToday();
   const requirePlus = useRequirePlus();
-  const { state, startExport, cancelExport } = useCsvExport();
+  const services = useServices();
+  const fileExport = useFileExport('export CSV');
   const [selection, setSelection] = useState<RangeSelection>('last30Days');
   const firstDateQuery = useFirstDoseLogDate();
   const range =
@@ -25,6 +28,17 @@ export function CsvExportScreen() {
       ? getPresetRange(selection, today, firstDateQuery.data ?? null)
       : selection;
   const rowCountQuery = useDoseLogRowCount(range);
+  const rowCount = rowCountQuery.data ?? 0;
+
+  function exportRange() {
+    fileExport.startExport({
+      writeFile: ({ signal, onProgress }) =>
+        writeCsvFile(services, range, {
+          signal,
+          onProgress: writtenRowCount => onProgress?.(Math.min(1, writtenRowCount / rowCount)),
+        }),
+    });
+  }
 
   if (firstDateQuery.isError && firstDateQuery.data === undefined) {
     return (
@@ -38,10 +52,9 @@ export function CsvExportScreen() {
       title={t('title')}
       footer={
         <ExportActions
-          state={state}
-          rowCount={rowCountQuery.data ?? 0}
-          onExport={() => void requirePlus('csvExport', () => startExport(range))}
-          onCancel={cancelExport}
+          fileExport={fileExport}
+          isDisabled={rowCount === 0}
+          onExport={() => requirePlus('csvExport', exportRange)}
         />
       }
     >
@@ -49,7 +62,7 @@ export function CsvExportScreen() {
         <DateRangeCard
           selection={selection}
           range={range}
-          isDisabled={state.status === 'writing'}
+          isDisabled={fileExport.progress !== null}
           onChange={setSelection}
         />
       </Section>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
+import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
@@ -46,7 +47,7 @@ export function SettingsScreen() {
           <SyncSettingsRow />
           <BackupSettingsRow />
           <ListRow
-            icon={PAID_FEATURE_ICONS.csvExport}
+            icon={Share}
             title={t('csvExport:title')}
             trailing={!hasPlus && <PlusBadge />}
             onPress={() => requirePlus('csvExport', () => navigation.navigate('CsvExport'))}

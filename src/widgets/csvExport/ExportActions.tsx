@@ -1,57 +1,34 @@
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useFormatter } from '../../features/localization/useFormatter';
-import { spacing } from '../../shared/theme/metrics';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
-import { ProgressBar } from '../../shared/ui/ProgressBar';
-import { Text } from '../../shared/ui/Text';
-import type { CsvExportState } from './useCsvExport';
+import { TaskProgress } from '../backup/TaskProgress';
+import type { useFileExport } from '../fileExport/useFileExport';
 
 type ExportActionsProps = {
-  state: CsvExportState;
-  rowCount: number;
+  fileExport: ReturnType<typeof useFileExport>;
+  isDisabled: boolean;
   onExport(): void;
-  onCancel(): void;
 };
 
-export function ExportActions({ state, rowCount, onExport, onCancel }: ExportActionsProps) {
-  const { t } = useTranslation(['csvExport', 'common']);
-  const { formatCount } = useFormatter();
+export function ExportActions({ fileExport, isDisabled, onExport }: ExportActionsProps) {
+  const { t } = useTranslation('csvExport');
+  const { status, progress, cancelExport } = fileExport;
 
-  if (state.status === 'writing') {
-    const label = t('progress', {
-      writtenCount: formatCount(state.writtenRowCount),
-      totalCount: formatCount(rowCount),
-    });
-    return (
-      <>
-        <View style={styles.progress}>
-          <Text variant="label" tone="secondary" isTabular isCentered>
-            {label}
-          </Text>
-          <ProgressBar progress={state.writtenRowCount / rowCount} accessibilityLabel={label} />
-        </View>
-        <Button variant="secondary" label={t('common:cancel')} onPress={onCancel} />
-      </>
-    );
+  if (progress !== null) {
+    return <TaskProgress label={t('progress')} progress={progress} onCancel={cancelExport} />;
   }
   return (
     <>
-      {state.status === 'failed' && <Banner tone="error" message={t('failed')} />}
+      {status === 'failed' && <Banner tone="error" message={t('failed')} />}
       <Button
         icon={Share}
         label={t('export')}
-        isDisabled={rowCount === 0}
-        isLoading={state.status === 'written' || state.status === 'sharing'}
+        isDisabled={isDisabled}
+        isLoading={status === 'written' || status === 'sharing'}
         onPress={onExport}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-});
