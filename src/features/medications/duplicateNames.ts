@@ -11,6 +11,11 @@ export const useKeptDuplicateIds = defineQuery('keptDuplicateIds', ({ database }
   keptDuplicateIds.read(database),
 );
 
+/** Names with the same key count as duplicates. */
+export function getNameKey(name: string): string {
+  return name.normalize().replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
 /** The first group of active medications that share a name, unless the user kept all of them. */
 export function findDuplicateMedications(
   medications: readonly Medication[],
@@ -18,7 +23,7 @@ export function findDuplicateMedications(
 ): Medication[] {
   const groups = groupBy(
     medications.filter(medication => medication.active),
-    medication => medication.name.normalize().toLowerCase(),
+    medication => getNameKey(medication.name),
   );
   const isUnresolved = (group: Medication[]) =>
     group.length > 1 && group.some(({ id }) => !keptIds.includes(id));

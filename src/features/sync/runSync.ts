@@ -25,6 +25,7 @@ async function loadCheckpoint({ services, connectionId }: SyncSession): Promise<
   if (savedCheckpoint?.connectionId === connectionId) {
     return savedCheckpoint;
   }
+  await database.transaction(tx => updateSyncState(tx, { unreadableIds: [] }));
   await enqueueAllRecords(database, () => yieldToEventLoop(lifecycle));
   const checkpoint = { cursor: '', connectionId, pageCount: 0, lastSyncedAt: null };
   await writeCheckpoint(flags, checkpoint);

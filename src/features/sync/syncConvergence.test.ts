@@ -16,9 +16,7 @@ import {
   syncDevices,
   waitForDevices,
 } from '../../../dev/testing/syncDevices';
-import { enqueueRecords } from '../../shared/database/syncQueue';
 import { SyncApiError } from '../../shared/services/SyncApi';
-import { commitChange } from '../../shared/store/thunk';
 import { confirmDoses, skipDose, skipMissedDoses, undoDoses } from '../doses/doseThunks';
 import { saveExtraDose } from '../doses/extraDoseThunks';
 import { readMedications } from '../medications/medicationRepository';
@@ -28,7 +26,7 @@ import {
   unarchiveMedication,
 } from '../medications/medicationThunks';
 import { createMedication, updateMedication } from '../medications/saveMedication';
-import { upsertSupplyCounts } from '../supply/supplyCountRepository';
+import { saveSupplyEntry } from '../supply/supplyThunks';
 
 const SEED = Number(process.env.SYNC_TEST_SEED ?? 20270610);
 const RUN_COUNT = Number(process.env.SYNC_TEST_RUNS ?? 12);
@@ -51,14 +49,6 @@ const changeDose = createThunk => async (device, index) => {
   const event = pickItem(await device.readEvents('2027-06-09', '2027-06-10'), index);
   return event && createThunk(event.id);
 };
-
-const addSupplyCount = (medicationId, quantity) =>
-  commitChange(async (tx, now) => {
-    const count = { id: createUuid(), medicationId, kind: 'count', quantity, unit: 'tablet' };
-    const times = { countedAt: now.dateTime, createdAt: now.instant, updatedAt: now.instant };
-    await upsertSupplyCounts(tx, [{ ...count, ...times }]);
-    await enqueueRecords(tx, [{ ...count, ...times, type: 'supplyCount' }]);
-  });
 
 /** Each resolves the thunk of one user action, or undefined when there is nothing to act on. */
 const WRITES = {
@@ -83,7 +73,15 @@ const WRITES = {
     const dose = { takenAt: '2027-06-08T12:00', amount: index + 1, unit: 'mg' };
     return saveExtraDose({ ...dose, id: createUuid(), medicationId: id });
   }),
-  countSupply: editMedication(({ id }, index) => addSupplyCount(id, index)),
+  countSupply: editMedication(({ id }, quantity) =>
+    saveSupplyEntry({
+      id: createUuid(),
+      medicationId: id,
+      kind: 'count',
+      quantity,
+      unit: 'tablet',
+    }),
+  ),
 };
 
 async function runWrite(device, name, index) {

@@ -41,7 +41,7 @@ export async function updateSyncState(tx: SqlExecutor, changes: Partial<SyncStat
 
 /** Invalidates the cursor, so that the next sync pulls and pushes everything. */
 export function createConnection(): Partial<SyncState> {
-  return { connectionId: createUuid(), unreadableIds: [] };
+  return { connectionId: createUuid() };
 }
 
 export function getServerUrl(state: SyncState, appInfo: AppInfo): string | null {
