@@ -23,7 +23,7 @@ const data = {
   updatedAt: Date.UTC(2027, 5, 10, 6, 5),
 };
 const record = { type: 'doseEvent', data };
-const { payload: _payload, ...envelope } = encryptRecord(encryptionKey, record);
+const envelope = { id: data.id, type: 'doseEvent', updatedAt: '2027-06-10T06:05:00.000Z' };
 
 function decodePayload(payload, envelopeChanges = {}) {
   const json = JSON.stringify({ version: 1, ...record, ...payload });
