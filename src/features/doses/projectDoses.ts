@@ -29,7 +29,11 @@ export function projectDoses(
       const confirmed = storedEvents.filter(
         event => event.medicationId === id && isConfirmed(event),
       );
-      const openSlots = findOpenSlots(generateRevisionSlots(revisions, range), confirmed);
+      const openSlots = findOpenSlots(
+        generateRevisionSlots(revisions, range),
+        confirmed,
+        revisions,
+      );
       return [...confirmed, ...openSlots.map(slot => toPendingDose(id, slot))];
     })
     .sort(compareByScheduledAt);

@@ -2,18 +2,17 @@ import type { ClockReading } from '../../shared/datetime/clockReading';
 import type { Slot } from '../schedules/generateSlots';
 import { type DoseEvent, getDoseEventId, isConfirmed } from './doseEvent';
 import { getDoseStatus } from './doseStatus';
-import { findOpenSlots } from './findOpenSlots';
 import { toPendingDose } from './projectDoses';
 
 export type DoseEventChanges = { upserts: DoseEvent[]; deletedIds: string[] };
 
 /**
- * The writes that make one medication's `events` match its `slots` over the same dates. They are
- * not user changes, so `updatedAt` stays as it is, and an event that has one is never deleted.
+ * The writes that make one medication's `events` match its `openSlots` over the same dates. They
+ * are not user changes, so `updatedAt` stays as it is, and an event that has one is never deleted.
  */
 export function reconcileDoseEvents(
   medicationId: string,
-  slots: readonly Slot[],
+  openSlots: readonly Slot[],
   events: readonly DoseEvent[],
   now: ClockReading,
 ): DoseEventChanges {
@@ -22,7 +21,7 @@ export function reconcileDoseEvents(
   );
   const upserts: DoseEvent[] = [];
 
-  for (const slot of findOpenSlots(slots, events)) {
+  for (const slot of openSlots) {
     const dose = toPendingDose(medicationId, slot);
     const event = unmatchedEvents.get(dose.scheduledAt);
     unmatchedEvents.delete(dose.scheduledAt);

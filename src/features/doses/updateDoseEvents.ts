@@ -16,6 +16,7 @@ import {
   upsertDoseEvents,
 } from './doseEventRepository';
 import { getDoseStatus } from './doseStatus';
+import { findOpenSlots } from './findOpenSlots';
 import { reconcileDoseEvents } from './reconcileDoseEvents';
 
 /** A refresh waits for this much history. `backfillDoseEvents` recomputes older days. */
@@ -59,9 +60,10 @@ async function recomputeBatch(tx: SqlExecutor, since: LocalDate, now: ClockReadi
   const to = getEarlier(invalidation.to, addDays(now.date, STORED_DAYS_AHEAD));
   const range = { from: getLater(invalidation.from, addDays(to, 1 - DAYS_PER_BATCH)), to };
 
-  const slots = generateRevisionSlots(await readMedicationRevisions(tx, medicationId), range);
+  const revisions = await readMedicationRevisions(tx, medicationId);
   const events = await readMedicationDoseEvents(tx, medicationId, range);
-  const { upserts, deletedIds } = reconcileDoseEvents(medicationId, slots, events, now);
+  const openSlots = findOpenSlots(generateRevisionSlots(revisions, range), events, revisions);
+  const { upserts, deletedIds } = reconcileDoseEvents(medicationId, openSlots, events, now);
   await deleteDoseEvents(tx, deletedIds);
   await upsertDoseEvents(tx, upserts);
 
