@@ -35,18 +35,15 @@ export async function storeRecordedEvents(
 
 /**
  * The one path by which a user's action reaches a dose event. `getChange` returns null to leave an
- * event alone, and an id without an event creates nothing. Resolves the ids that changed.
+ * event alone. Resolves the ids that changed.
  */
-export async function recordDoseStatus(
+export async function applyStatusChanges(
   tx: SqlExecutor,
   now: ClockReading,
-  eventIds: readonly string[],
+  events: readonly DoseEvent[],
   getChange: (event: DoseEvent) => StatusChange | null,
 ): Promise<string[]> {
-  // A notification can belong to a day on which the app has not run yet.
-  await updateRecentDoseEvents(tx, now);
-
-  const changedEvents = (await readDoseEventsByIds(tx, eventIds)).flatMap(event => {
+  const changedEvents = events.flatMap(event => {
     const change = getChange(event);
     if (!change) {
       return [];
@@ -61,4 +58,16 @@ export async function recordDoseStatus(
     changedEvents.map(event => ({ ...event, type: 'doseEvent' })),
   );
   return changedEvents.map(event => event.id);
+}
+
+/** `applyStatusChanges` by id. An id without a visible event creates nothing. */
+export async function recordDoseStatus(
+  tx: SqlExecutor,
+  now: ClockReading,
+  eventIds: readonly string[],
+  getChange: (event: DoseEvent) => StatusChange | null,
+): Promise<string[]> {
+  // A notification can belong to a day on which the app has not run yet.
+  await updateRecentDoseEvents(tx, now);
+  return applyStatusChanges(tx, now, await readDoseEventsByIds(tx, eventIds), getChange);
 }
