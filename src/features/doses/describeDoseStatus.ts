@@ -3,6 +3,7 @@ import { getDatePart } from '../../shared/datetime/localDateTime';
 import type { Formatter } from '../localization/formatter';
 import { i18n } from '../localization/i18n';
 import type { Dose } from './doseEvent';
+import { hasTimeArrived } from './doseStatus';
 
 /** A dose's status, with pending split at the dose's time. */
 export type DisplayStatus = 'upcoming' | 'due' | 'taken' | 'skipped' | 'missed';
@@ -11,7 +12,7 @@ export function getDisplayStatus(dose: Dose, now: ClockReading): DisplayStatus {
   if (dose.status !== 'pending') {
     return dose.status;
   }
-  return dose.scheduledAt <= now.dateTime ? 'due' : 'upcoming';
+  return hasTimeArrived(dose.scheduledAt, now) ? 'due' : 'upcoming';
 }
 
 /** "Due now", "Taken 08:12" or, when taken on another date, "Taken today at 00:20". */

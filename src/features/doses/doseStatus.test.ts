@@ -8,9 +8,11 @@ import {
 } from '../../../dev/testing/arbitraries';
 import { createClockReading } from '../../shared/datetime/clockReading';
 import { resolveDateTime } from '../../shared/datetime/resolveInstant';
+import { getDisplayStatus } from './describeDoseStatus';
 import { getDoseEventId } from './doseEvent';
 import { canQuickLog, getDoseStatus, getMissedInstant, isFromLastNight } from './doseStatus';
 import { getLatestOccurrence } from './takenTime';
+import { getDayState, summarizeToday } from './todaySummary';
 
 const ZONE = 'Europe/Berlin';
 const readClockAt = dateTime => createClockReading(resolveDateTime(dateTime, ZONE), ZONE);
@@ -67,4 +69,14 @@ test('the event id of a slot is the UUIDv5 that other devices compute', () => {
     scheduledAt: '2027-06-10T08:00',
   };
   expect(getDoseEventId(dose)).toBe('e8d8cb60-8b3b-5186-8f85-20cf6841dd57');
+});
+
+test.each([
+  ['2027-03-28T02:30', '2027-03-28T01:10Z', 'upcoming'],
+  ['2027-10-31T02:30', '2027-10-31T01:10Z', 'due'],
+])('across daylight saving, a dose of %s is, at %s, %s', (scheduledAt, instant, expected) => {
+  const dose = { scheduledAt, status: 'pending' };
+  const now = createClockReading(Date.parse(instant), ZONE);
+  expect(getDisplayStatus(dose, now)).toBe(expected);
+  expect(getDayState(summarizeToday([dose], now), now)).toBe(expected);
 });

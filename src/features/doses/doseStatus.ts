@@ -22,9 +22,14 @@ export function getMissedInstant(scheduledAt: LocalDateTime, timeZone: string): 
   );
 }
 
+/** Compares instants, because wall-clock order differs from theirs across daylight saving. */
+export function hasTimeArrived(scheduledAt: LocalDateTime, now: ClockReading): boolean {
+  return resolveDateTime(scheduledAt, now.timeZone) <= now.instant;
+}
+
 /** The status that Undo records. */
 export function getUndoneStatus(scheduledAt: LocalDateTime, now: ClockReading): DoseStatus {
-  return now.instant < resolveDateTime(scheduledAt, now.timeZone) ? 'pending' : 'missed';
+  return hasTimeArrived(scheduledAt, now) ? 'missed' : 'pending';
 }
 
 /** The status at `now`. Unless the dose is confirmed it follows the clock, also backwards. */

@@ -1,7 +1,7 @@
 import type { ClockReading } from '../../shared/datetime/clockReading';
 import { getDatePart } from '../../shared/datetime/localDateTime';
 import { compareByScheduledAt, type Dose } from './doseEvent';
-import { isFromLastNight } from './doseStatus';
+import { hasTimeArrived, isFromLastNight } from './doseStatus';
 
 export type TodaySummary<Item extends Dose> = {
   /** Yesterday's doses of the last six hours, in any status. They are not counted. */
@@ -45,7 +45,7 @@ export type DayState = 'due' | 'upcoming' | 'allDone' | 'ended' | 'nothingDue';
 export function getDayState(summary: TodaySummary<Dose>, now: ClockReading): DayState {
   const [nextDose] = summary.nextDoses;
   if (nextDose) {
-    return nextDose.scheduledAt <= now.dateTime ? 'due' : 'upcoming';
+    return hasTimeArrived(nextDose.scheduledAt, now) ? 'due' : 'upcoming';
   }
   if (summary.scheduledCount === 0) {
     return 'nothingDue';
