@@ -22,6 +22,7 @@ test.each([
   ],
   ['follows a dose within an hour', { times: ['23:30'] }, { times: ['00:30'] }, '2027-06-10T23:45'],
   ['moves a weekly dose to the next day', onWeekday(1), onWeekday(2), '2027-06-14T09:00'],
+  ['moves a weekly dose that can be taken early', onWeekday(1), onWeekday(2), '2027-06-14T07:30'],
   ['repeats yesterday’s weekly dose', onWeekday(1), onWeekday(2), '2027-06-15T07:00'],
 ])('asks when the edit %s', (_name, before, after, now) => {
   expect(requiresStartChoice([buildRevision(before)], buildEarlierRule(after), now)).toBe(true);
@@ -31,6 +32,7 @@ test.each([
   ['moves a future dose later', { times: ['16:00'] }, { times: ['17:50'] }],
   ['changes only the amount', { amount: 5 }, { amount: 10 }],
   ['adds an evening dose', { times: ['08:00'] }, { times: ['08:00', '20:00'] }],
+  ['moves a weekly dose of a later day', onWeekday(1), onWeekday(2)],
   ['sets an end date', {}, { endDate: '2027-07-01' }],
   ['changes nothing', {}, {}],
 ])('does not ask when the edit %s', (_name, before, after) => {

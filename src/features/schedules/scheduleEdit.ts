@@ -43,14 +43,17 @@ export function isSameRule(first: ScheduleRule, second: ScheduleRule): boolean {
   );
 }
 
-/** In minutes. Infinity for a rule with fewer than two slots. */
-function getShortestGap(rule: ScheduleRule): number {
+function listGaps(rule: ScheduleRule): number[] {
   const revision = { rule: { ...rule, endDate: undefined }, effectiveFrom: '', suspended: false };
   const dateTimes = findNextSlots([revision], '', GAP_SAMPLE_SIZE).map(getSlotDateTime);
-  const gaps = dateTimes
+  return dateTimes
     .slice(1)
     .map((dateTime, index) => countMinutesBetween(dateTimes[index] ?? dateTime, dateTime));
-  return Math.min(...gaps);
+}
+
+/** The fewest minutes between two slots of one rule. Infinity when no rule has two slots. */
+export function getShortestGap(rules: readonly ScheduleRule[]): number {
+  return Math.min(...rules.flatMap(listGaps));
 }
 
 /** The revisions as they would be with `rule` in effect from `effectiveFrom`. */
@@ -91,11 +94,15 @@ export function requiresStartChoice(
     return true;
   }
 
-  const previousSlot = slots.filter(slot => getSlotDateTime(slot) < now).pop();
+  // A dose of today can have been taken early. Without a slot left today, it stands in for none.
+  const removedSlots =
+    todaySlotCount === 0 ? generateRevisionSlots(revisions, { from: today, to: today }) : [];
+  const previousSlot =
+    removedSlots.pop() ?? slots.filter(slot => getSlotDateTime(slot) < now).pop();
   const [nextSlot] = findNextSlots(edited, now, 1);
   if (!previousSlot || !nextSlot) {
     return false;
   }
   const gap = countMinutesBetween(getSlotDateTime(previousSlot), getSlotDateTime(nextSlot));
-  return gap < Math.min(getShortestGap(latest.rule), getShortestGap(rule));
+  return gap < getShortestGap([latest.rule, rule]);
 }
