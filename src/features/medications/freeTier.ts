@@ -2,7 +2,7 @@ import type { Settings } from '../../shared/database/settingsRepository';
 import { getStartOfDay } from '../../shared/datetime/localDateTime';
 import type { LocalDate } from '../../shared/datetime/types';
 import { FREE_SOUND_IDS } from '../../shared/sounds/soundIds';
-import { findNextSlots } from '../schedules/revisionTimeline';
+import { findNextSlots, getTimeline } from '../schedules/revisionTimeline';
 import { isSameRule } from '../schedules/scheduleEdit';
 import { requiresPlus } from '../schedules/scheduleSchema';
 import type { Medication, MedicationInput } from './medicationSchema';
@@ -43,6 +43,13 @@ export function findPaidFeature(
   return null;
 }
 
+/** Includes a plan that runs until a later change replaces it. */
+function hasPlanAhead({ revisions }: Medication, today: LocalDate): boolean {
+  return getTimeline(revisions).some(
+    ({ revision, until }) => until > getStartOfDay(today) && requiresPlus(revision.rule.type),
+  );
+}
+
 /**
  * The medications whose reminders are paused because Plus lapsed on this device. Running cycle and
  * phased plans keep theirs and count toward the limit; the oldest others fill the rest of it.
@@ -62,7 +69,7 @@ export function getPausedMedicationIds(
       storedAt <= lapsedAt &&
       findNextSlots(revisions, getStartOfDay(today), 1).length > 0,
   );
-  const others = running.filter(({ schedule }) => !requiresPlus(schedule.rule.type));
+  const others = running.filter(medication => !hasPlanAhead(medication, today));
   const planCount = running.length - others.length;
   return others.slice(Math.max(0, FREE_MEDICATION_LIMIT - planCount)).map(({ id }) => id);
 }
