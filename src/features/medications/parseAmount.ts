@@ -18,10 +18,10 @@ const DECIMAL_PATTERN = /^(\d*)[.,]?(\d*)$/;
 const SINGLE_GROUP_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
-/** Maps fraction characters, full-width and Arabic digits, and any whitespace to ASCII. */
+/** Maps fractions, superscript, full-width and Arabic digits, and any whitespace to ASCII. */
 function normalizeText(text: string): string {
   return text
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/[¼-¾⅐-⅞⁰¹²³⁴-⁹]/g, ' $&')
     .normalize('NFKC')
     .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
     .replace(/٫/g, '.')
