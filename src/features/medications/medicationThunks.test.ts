@@ -90,3 +90,50 @@ test('logging a deleted medication’s dose creates nothing', async () => {
   await app.run(deleteMedication(METFORMIN_ID));
   expect(await app.run(takeDose(event.id))).toEqual([]);
 });
+
+describe('unarchiving after archiving at 08:05', () => {
+  test.each([
+    ['restores the dose that is still due', '08:06', ['08:00', '09:00']],
+    ['creates no dose that fell in the archived period', '09:30', ['08:00']],
+    ['does not restore a dose that would be missed', '10:00', []],
+  ])('%s', async (_title, time, expectedTimes) => {
+    const app = await createTestApp({ now: '2027-06-10T08:05' });
+    const id = await app.addMedication({ rule: { times: ['08:00', '09:00'] } });
+    await app.run(archiveMedication(id));
+    await app.setLocalTime(`2027-06-10T${time}`);
+    await app.run(unarchiveMedication(id));
+    expect(getDateTimes(await app.readEvents())).toEqual(
+      expectedTimes.map(expectedTime => `2027-06-10T${expectedTime}`),
+    );
+  });
+});
+
+test('an archived medication has no reminder after the clock is set back', async () => {
+  const app = await createTestApp({ scenario: 'two-doses' });
+  await app.setLocalTime('2027-06-13T07:00');
+  await app.run(archiveMedication(METFORMIN_ID));
+  await app.setLocalTime('2027-06-10T07:00');
+  expect(await app.services.notifier.getPendingTriggers()).toEqual([]);
+});
+
+describe('unarchiving after a taken dose and an edit made while archived', () => {
+  const onWeekday = weekday => ({ type: 'weekdays', weekdays: [weekday] });
+
+  test.each([
+    ['does not repeat the daily dose', {}, { times: ['20:00'] }, '2027-06-11T20:00'],
+    ['does not repeat the weekly dose', onWeekday(4), onWeekday(5), '2027-06-18T08:00'],
+    ['keeps a slightly earlier dose', {}, { times: ['07:00'] }, '2027-06-11T07:00'],
+    ['keeps an added evening dose', {}, { times: ['08:00', '20:00'] }, '2027-06-10T20:00'],
+  ])('%s', async (_title, oldRule, newRule, expectedDateTime) => {
+    const app = await createTestApp({ now: '2027-06-10T08:05' });
+    const id = await app.addMedication({ rule: oldRule });
+    await app.run(takeDose((await app.readEvents())[0].id));
+    await app.run(archiveMedication(id));
+    await app.run(updateMedication(id, buildMedicationInput({ rule: newRule })));
+    await app.setLocalTime('2027-06-10T12:00');
+    await app.run(unarchiveMedication(id));
+    await app.setLocalTime('2027-06-11T06:00');
+    const [, nextEvent] = await app.readEvents('2027-06-10', '2027-06-18');
+    expect(nextEvent.scheduledAt).toBe(expectedDateTime);
+  });
+});

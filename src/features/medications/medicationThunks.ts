@@ -1,12 +1,13 @@
 import { enqueueRecords, getNextUpdatedAt } from '../../shared/database/syncQueue';
-import { getEarlier, getLater } from '../../shared/datetime/localDate';
+import { getEarlier } from '../../shared/datetime/localDate';
 import { type AppThunk, commitChange } from '../../shared/store/thunk';
+import { readLastTakenAt } from '../doses/extraDoseRepository';
 import { findNextDose } from '../doses/findNextDose';
 import { updateRecentDoseEvents } from '../doses/updateDoseEvents';
-import { getTimeline } from '../schedules/revisionTimeline';
 import { appendRevision } from './appendRevision';
 import { eraseMedication } from './eraseMedication';
 import { findMedication, readMedication } from './medicationRepository';
+import { planUnarchive } from './planUnarchive';
 import { assertCanActivateMedication } from './saveMedication';
 
 /** Stops the medication's doses, including one that is due and still pending. History is kept. */
@@ -33,16 +34,8 @@ export function unarchiveMedication(id: string): AppThunk {
     }
     await assertCanActivateMedication(tx);
 
-    // An archiving revision carries the latest rule but not that rule's start, so it is left out
-    // of the timeline. Edits made while archived are suspended too; the last segment takes them.
-    const segments = getTimeline(medication.revisions.filter(revision => !revision.suspended));
-    const resumed = segments
-      .filter(({ until }) => until > now.dateTime)
-      .map(({ revision }) => revision);
-    const lastStart = resumed.pop()?.effectiveFrom ?? now.dateTime;
-    for (const revision of [...resumed, { ...medication.schedule, effectiveFrom: lastStart }]) {
-      const effectiveFrom = getLater(revision.effectiveFrom, now.dateTime);
-      await appendRevision(tx, { ...revision, effectiveFrom, suspended: false }, now.instant);
+    for (const revision of planUnarchive(medication, await readLastTakenAt(tx, id), now)) {
+      await appendRevision(tx, revision, now.instant);
     }
   });
 }
