@@ -51,7 +51,11 @@ const REFRESH_STEPS: Record<string, () => AppThunk> = {
 export function runRefresh(): AppThunk {
   return async (dispatch, _getState, { logger }) => {
     for (const [name, createStep] of Object.entries(REFRESH_STEPS)) {
-      await dispatch(createStep()).catch(error => logger.logError(name, error));
+      try {
+        await dispatch(createStep());
+      } catch (error) {
+        logger.logError(name, error);
+      }
     }
   };
 }
