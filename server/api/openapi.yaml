@@ -36,6 +36,8 @@ paths:
           $ref: '#/components/responses/BadRequest'
         '401':
           $ref: '#/components/responses/Unauthorized'
+        '408':
+          $ref: '#/components/responses/RequestTimeout'
         '410':
           $ref: '#/components/responses/StoreDeleted'
         '413':
@@ -225,6 +227,7 @@ components:
             - invalid_store_key
             - not_found
             - method_not_allowed
+            - request_timeout
             - unknown_cursor
             - store_deleted
             - request_too_large
@@ -255,6 +258,12 @@ components:
             $ref: '#/components/schemas/Problem'
     Unauthorized:
       description: '`invalid_store_key`: the store key is missing or malformed.'
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+    RequestTimeout:
+      description: '`request_timeout`: the body arrived too slowly. Nothing is stored.'
       content:
         application/problem+json:
           schema:

@@ -32,13 +32,14 @@ func TestMain(m *testing.M) {
 	os.Exit(m.Run())
 }
 
-func startProcess(databaseURL string) (*serverprocess.Process, error) {
-	return serverprocess.Start(os.Args[0], databaseURL, runServerVariable+"=1", "REQUEST_BURST=1000000", "GORACE=halt_on_error=1")
+func startProcess(databaseURL string, settings ...string) (*serverprocess.Process, error) {
+	settings = append(settings, runServerVariable+"=1", "REQUEST_BURST=1000000", "GORACE=halt_on_error=1")
+	return serverprocess.Start(os.Args[0], databaseURL, settings...)
 }
 
-func startInstance(t *testing.T, database devdb.Database) *serverprocess.Process {
+func startInstance(t *testing.T, database devdb.Database, settings ...string) *serverprocess.Process {
 	t.Helper()
-	instance, err := startProcess(database.URL)
+	instance, err := startProcess(database.URL, settings...)
 	testutil.RequireNoError(t, err)
 	t.Cleanup(func() { instance.Stop(os.Kill) })
 	return instance

@@ -16,7 +16,13 @@ import (
 	"doseday/server/internal/storage"
 )
 
-const shutdownTimeout = 20 * time.Second
+const (
+	readHeaderTimeout = 10 * time.Second
+	readTimeout       = 60 * time.Second
+	writeTimeout      = 120 * time.Second
+	idleTimeout       = 120 * time.Second
+	shutdownTimeout   = 20 * time.Second
+)
 
 // serveAPI serves until ctx is done, then completes the requests in progress.
 func serveAPI(ctx context.Context, database *storage.Database, settings config.Config, logger *slog.Logger) error {
@@ -32,18 +38,23 @@ func serveAPI(ctx context.Context, database *storage.Database, settings config.C
 	if err != nil {
 		return fmt.Errorf("cannot listen on LISTEN_ADDR %q; set it to a free HOST:PORT: %w", settings.ListenAddr, err)
 	}
+	return serveHTTP(ctx, netutil.LimitListener(listener, settings.Limits.MaxConnections), api, logger)
+}
+
+// serveHTTP serves handler on listener until ctx is done, and then for up to shutdownTimeout.
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler, logger *slog.Logger) error {
 	server := &http.Server{
-		Handler:           api,
-		ReadHeaderTimeout: 10 * time.Second,
-		ReadTimeout:       60 * time.Second,
-		WriteTimeout:      120 * time.Second,
-		IdleTimeout:       120 * time.Second,
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       readTimeout,
+		WriteTimeout:      writeTimeout,
+		IdleTimeout:       idleTimeout,
 		MaxHeaderBytes:    16 << 10,
 		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelError),
 	}
 	defer server.Close()
 	serveErr := make(chan error, 1)
-	go func() { serveErr <- server.Serve(netutil.LimitListener(listener, settings.Limits.MaxConnections)) }()
+	go func() { serveErr <- server.Serve(listener) }()
 	logger.Info("listening", "url", "http://"+listener.Addr().String())
 
 	select {

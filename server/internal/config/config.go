@@ -21,7 +21,7 @@ type Config struct {
 	Limits         Limits
 }
 
-// Limits holds the size, rate and connection limits. All values are positive.
+// Limits holds the size, rate, connection and time limits. All values are positive.
 type Limits struct {
 	MaxBatchRecords      int
 	MaxPayloadBytes      int
@@ -34,6 +34,8 @@ type Limits struct {
 	MaxSockets           int
 	MaxSocketsPerAddress int
 	MaxSocketsPerKey     int
+
+	DatabaseTimeoutSeconds int
 }
 
 // Load reads the configuration through getenv. An empty variable takes its default.
@@ -79,6 +81,7 @@ func loadLimits(getenv func(name string) string) (Limits, error) {
 		{"MAX_SOCKETS", &limits.MaxSockets, 8_000},
 		{"MAX_SOCKETS_PER_ADDRESS", &limits.MaxSocketsPerAddress, 256},
 		{"MAX_SOCKETS_PER_KEY", &limits.MaxSocketsPerKey, 16},
+		{"DATABASE_TIMEOUT_SECONDS", &limits.DatabaseTimeoutSeconds, 30},
 	} {
 		*setting.target = setting.defaultValue
 		if text := getenv(setting.name); text != "" {
@@ -88,6 +91,10 @@ func loadLimits(getenv func(name string) string) (Limits, error) {
 			}
 			*setting.target = value
 		}
+	}
+	// Sockets are long-lived: if they could take every connection, no request would be accepted.
+	if limits.MaxSockets >= limits.MaxConnections {
+		return Limits{}, fmt.Errorf("MAX_SOCKETS (%d) must be below MAX_CONNECTIONS (%d)", limits.MaxSockets, limits.MaxConnections)
 	}
 	return limits, nil
 }

@@ -36,6 +36,7 @@ func TestInvalidSettingIsNamed(t *testing.T) {
 		"TRUSTED_PROXIES":   "proxy.example",
 		"MAX_PAYLOAD_BYTES": "16KiB",
 		"REQUEST_BURST":     "0",
+		"MAX_CONNECTIONS":   "8000",
 	} {
 		if _, err := loadWith(name, value); err == nil || !strings.Contains(err.Error(), name) {
 			t.Errorf("%s=%q: got error %v, expected one that names the variable", name, value, err)

@@ -19,12 +19,13 @@ import (
 
 // API is the server's http.Handler.
 type API struct {
-	database       *storage.Database
-	feed           *changefeed.Feed
-	logger         *slog.Logger
-	limits         config.Limits
-	trustedProxies []netip.Prefix
-	mux            *http.ServeMux
+	database        *storage.Database
+	feed            *changefeed.Feed
+	logger          *slog.Logger
+	limits          config.Limits
+	databaseTimeout time.Duration
+	trustedProxies  []netip.Prefix
+	mux             *http.ServeMux
 
 	requestRate       *limit.Rate[storage.KeyHash]
 	storeCreationRate *limit.Rate[netip.Prefix]
@@ -49,6 +50,7 @@ func New(database *storage.Database, feed *changefeed.Feed, settings config.Conf
 		feed:              feed,
 		logger:            logger,
 		limits:            limits,
+		databaseTimeout:   time.Duration(limits.DatabaseTimeoutSeconds) * time.Second,
 		trustedProxies:    settings.TrustedProxies,
 		mux:               http.NewServeMux(),
 		requestRate:       limit.NewRate[storage.KeyHash](limits.RequestsPerSecond, time.Second, limits.RequestBurst),

@@ -93,7 +93,7 @@ func (a *API) subscribeSocket(conn *websocket.Conn) error {
 	// Subscribing precedes the check, so a deletion between the two is not missed.
 	changes, unsubscribe := a.feed.Subscribe(key)
 	defer unsubscribe()
-	ctx, cancel := context.WithTimeout(a.socketCtx, databaseTimeout)
+	ctx, cancel := context.WithTimeout(a.socketCtx, a.databaseTimeout)
 	defer cancel()
 	if err := a.database.CheckStore(ctx, key); err != nil {
 		return err

@@ -7,10 +7,7 @@ import (
 	"time"
 )
 
-const (
-	databaseTimeout = 30 * time.Second
-	healthTimeout   = 2 * time.Second
-)
+const healthTimeout = 2 * time.Second
 
 type pushResponse struct {
 	AcceptedIDs []string `json:"acceptedIds"`
@@ -36,7 +33,7 @@ func (a *API) handlePush(w http.ResponseWriter, r *http.Request) (int, error) {
 		return 0, err
 	}
 
-	ctx, cancel := context.WithTimeout(r.Context(), databaseTimeout)
+	ctx, cancel := context.WithTimeout(r.Context(), a.databaseTimeout)
 	defer cancel()
 	if err := a.database.Push(ctx, key, records, a.newCreationGuard(r)); err != nil {
 		return 0, err
@@ -59,7 +56,7 @@ func (a *API) handlePull(w http.ResponseWriter, r *http.Request) (int, error) {
 		return 0, newInvalidFieldProblem("since", "must occur at most once, in a URL-encoded query")
 	}
 
-	ctx, cancel := context.WithTimeout(r.Context(), databaseTimeout)
+	ctx, cancel := context.WithTimeout(r.Context(), a.databaseTimeout)
 	defer cancel()
 	page, err := a.database.Pull(ctx, key, query.Get("since"))
 	if err != nil {
@@ -73,7 +70,7 @@ func (a *API) handleDeleteStore(w http.ResponseWriter, r *http.Request) (int, er
 	if err != nil {
 		return 0, err
 	}
-	ctx, cancel := context.WithTimeout(r.Context(), databaseTimeout)
+	ctx, cancel := context.WithTimeout(r.Context(), a.databaseTimeout)
 	defer cancel()
 	if err := a.database.DeleteStore(ctx, key, a.newCreationGuard(r)); err != nil {
 		return 0, err

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"os"
 	"strings"
 	"time"
 	"unicode"
@@ -133,10 +134,13 @@ func convertDecodeError(err error, index int) *problem {
 	return convertReadError(err, path)
 }
 
-// convertReadError describes a body that is oversized, truncated or not a single JSON value.
+// convertReadError describes a body that is oversized, late, truncated or not a single JSON value.
 func convertReadError(err error, field string) *problem {
 	if sizeErr, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return newRequestTooLargeProblem(sizeErr.Limit)
+	}
+	if errors.Is(err, os.ErrDeadlineExceeded) {
+		return newProblem(http.StatusRequestTimeout, "request_timeout", "the request body did not arrive within the read timeout")
 	}
 	if syntaxErr, ok := errors.AsType[*jsontext.SyntacticError](err); ok {
 		return newInvalidFieldProblem(field, fmt.Sprintf("is not valid JSON at byte %d", syntaxErr.ByteOffset))
