@@ -1,7 +1,6 @@
 import { type Scenario, seedMedication, seedPlus } from './seedMedication';
 
 export const homeWidgetScenarios = {
-  'widget-empty': seedPlus,
   /** Every dose is taken five minutes after its time. */
   async 'widget-all-taken'(services) {
     await seedPlus(services);
@@ -21,6 +20,10 @@ export const homeWidgetScenarios = {
   async 'widget-private'(services) {
     await seedPlus(services);
     await seedMedication(services, { rule: { times: ['08:00', '20:00'] } });
-    await seedMedication(services, { name: 'Sertraline', privateWording: true });
+    await seedMedication(services, {
+      name: 'Sertraline',
+      privateWording: true,
+      rule: { times: ['07:30'] },
+    });
   },
 } satisfies Record<string, Scenario>;

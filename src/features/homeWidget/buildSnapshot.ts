@@ -1,21 +1,12 @@
-import { groupBy } from '../../shared/collections';
 import { addDays, listDates } from '../../shared/datetime/localDate';
-import {
-  getDatePart,
-  getStartOfDay,
-  getTimePart,
-  joinDateTime,
-} from '../../shared/datetime/localDateTime';
+import { getDatePart, getStartOfDay, joinDateTime } from '../../shared/datetime/localDateTime';
 import type { LocalDate, LocalDateTime } from '../../shared/datetime/types';
-import { type DoseEvent, isConfirmed } from '../doses/doseEvent';
-import { type Formatter, getFormatter } from '../localization/formatter';
+import { isConfirmed } from '../doses/doseEvent';
+import { getFormatter } from '../localization/formatter';
 import { i18n } from '../localization/i18n';
 import { findNextSlots } from '../schedules/revisionTimeline';
-import {
-  buildDosePhases,
-  buildLastNightAppearance,
-  buildTappedAppearance,
-} from './buildDosePhases';
+import { buildLastNightAppearance, buildTappedAppearance } from './buildDosePhases';
+import { buildItemsByDate } from './buildItems';
 import { getNotice } from './getNotice';
 import type { SnapshotSource } from './readSnapshotSource';
 import {
@@ -24,36 +15,9 @@ import {
   type Snapshot,
   SNAPSHOT_VERSION,
   type SnapshotDay,
-  type SnapshotItem,
 } from './snapshot';
 
 const ROW_HOLD_MS = 5000;
-
-function describeDose(event: DoseEvent, source: SnapshotSource, formatter: Formatter) {
-  const medication = source.medications.find(({ id }) => id === event.medicationId);
-  if (!medication || medication.privateWording || source.lockEnabled) {
-    const title = i18n.t('homeWidget:privateDose');
-    return { name: null, amount: null, unit: null, title, amountText: null };
-  }
-  const { amount, unit, placebo } = event;
-  const amountText = placebo ? i18n.t('doses:tags.placebo') : formatter.formatAmount(amount, unit);
-  return { name: medication.name, amount, unit, title: medication.name, amountText };
-}
-
-function buildItem(event: DoseEvent, source: SnapshotSource, formatter: Formatter): SnapshotItem {
-  const description = describeDose(event, source, formatter);
-  const timeText = formatter.formatTimePart(event.scheduledAt);
-  return {
-    eventId: event.id,
-    ...description,
-    time: getTimePart(event.scheduledAt),
-    status: event.recordedStatus ?? 'pending',
-    updatedAt: event.updatedAt,
-    timeText,
-    takeLabel: i18n.t('doses:check.take', { name: description.title, time: timeText }),
-    ...buildDosePhases(event, source.timeZone, formatter),
-  };
-}
 
 function buildProgress(scheduledCount: number): DayProgress[] {
   return Array.from({ length: scheduledCount > 0 ? scheduledCount + 1 : 0 }, (_, takenCount) => ({
@@ -79,9 +43,9 @@ function findLaterDoseTime(date: LocalDate, source: SnapshotSource): LocalDateTi
 
 function buildDays(source: SnapshotSource): SnapshotDay[] {
   const formatter = getFormatter({ getSettings: () => source.localeSettings });
-  const eventsByDate = groupBy(source.events, event => getDatePart(event.scheduledAt));
+  const itemsByDate = buildItemsByDate(source, formatter);
   return listDates(source.range).map(date => {
-    const events = eventsByDate.get(date) ?? [];
+    const items = itemsByDate.get(date) ?? [];
     const laterDoseTime = findLaterDoseTime(date, source);
     return {
       date,
@@ -91,8 +55,8 @@ function buildDays(source: SnapshotSource): SnapshotDay[] {
             time: formatter.formatRelativeDateTime(laterDoseTime, date, true),
           })
         : i18n.t('today:next.noneLater'),
-      progress: buildProgress(events.length),
-      items: events.map(event => buildItem(event, source, formatter)),
+      progress: buildProgress(items.length),
+      items,
     };
   });
 }
@@ -120,6 +84,7 @@ export function buildSnapshot(source: SnapshotSource): Snapshot {
   const days = notice ? [] : buildDays(source);
   return {
     version: SNAPSHOT_VERSION,
+    timeZone: source.timeZone,
     notice,
     texts: {
       today: i18n.t('today:title'),

@@ -209,6 +209,15 @@ describe('writes', () => {
     expect(app.storage.getWriteCount()).toBe(writeCount);
   });
 
+  test('a change of time zone rewrites the snapshot', async () => {
+    const app = await createApp();
+    const writeCount = app.storage.getWriteCount();
+
+    await app.setTimeZone('Europe/London');
+
+    expect(app.storage.getWriteCount()).toBe(writeCount + 1);
+  });
+
   test('the next refresh repeats a failed write', async () => {
     const app = await createApp();
     app.storage.failNext('writeSnapshot');

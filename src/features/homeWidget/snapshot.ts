@@ -64,6 +64,8 @@ export type SnapshotTexts = {
 
 export type Snapshot = {
   version: number;
+  /** Makes a change of zone rewrite the snapshot, which reloads WidgetKit's absolute timeline. */
+  timeZone: string;
   /** Replaces the doses, and `days` is then empty. */
   notice: Notice | null;
   texts: SnapshotTexts;

@@ -114,7 +114,7 @@ test('a redraw does not write the snapshot, which would cause another redraw', a
 
 test.each([
   ['two-doses', 'The widget comes with Plus'],
-  ['widget-empty', 'No active medications'],
+  ['empty-plus', 'No active medications'],
   ['widget-nothing-due', 'Nothing due today'],
   ['widget-all-taken', 'All done for today'],
   ['widget-private', 'Scheduled dose'],

@@ -35,7 +35,7 @@ test('the small preview lists only the next dose', async () => {
 });
 
 test('the guide is for the user’s platform', async () => {
-  await openScreen('widget-empty');
+  await openScreen('empty-plus');
 
   const expectedStep = Platform.OS === 'ios' ? /Tap Edit, then Add Widget/ : /Tap Widgets/;
   expect(screen.getByText(expectedStep)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { describeOverview, describeRow } from '../../features/homeWidget/describeContent';
 import {
@@ -22,13 +22,16 @@ import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { Skeleton } from '../../shared/ui/Skeleton';
 import { SkeletonGroup } from '../../shared/ui/SkeletonGroup';
 import { Text } from '../../shared/ui/Text';
-import { HOME_WIDGET_HEIGHT, HomeWidgetView } from './HomeWidgetView';
+import { HOME_WIDGET_HEIGHT, HomeWidgetView, MEDIUM_WIDTH } from './HomeWidgetView';
 
 const SIZES = ['medium', 'small'] as const;
+
+const SIDE_MARGIN = spacing.gutter + spacing.sm;
 
 function PreviewImage({ snapshot, size }: { snapshot: Snapshot; size: HomeWidgetSize }) {
   const { t } = useTranslation('homeWidget');
   const styles = useStyles();
+  const scale = Math.min(1, (useWindowDimensions().width - 2 * SIDE_MARGIN) / MEDIUM_WIDTH);
   // The preview has no check button, so no row needs a hold.
   const content = selectContent(
     { ...snapshot, rowHoldMs: 0 },
@@ -42,7 +45,7 @@ function PreviewImage({ snapshot, size }: { snapshot: Snapshot; size: HomeWidget
       accessible
       role="img"
       aria-label={t('screen.previewLabel', { content: label })}
-      style={styles.widget}
+      style={[styles.widget, { transform: [{ scale }] }]}
     >
       <HomeWidgetView content={content} size={size} />
     </View>
@@ -103,7 +106,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   wallpaper: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, opacity: 0.2 },
   widget: {
-    maxWidth: '100%',
     borderRadius: homeWidgetMetrics.cornerRadius,
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },

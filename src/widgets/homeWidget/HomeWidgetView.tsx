@@ -18,7 +18,7 @@ const { cornerRadius, inset } = homeWidgetMetrics;
 /** The height of both sizes on a 6.1-inch iPhone. */
 export const HOME_WIDGET_HEIGHT = 158;
 
-const MEDIUM_WIDTH = 338;
+export const MEDIUM_WIDTH = 338;
 
 type MessageProps = { notice: Notice; size: HomeWidgetSize; isOnGradient?: boolean };
 
