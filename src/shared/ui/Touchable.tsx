@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { opacities, sizes } from '../theme/metrics';
+import { recordTap } from './doubleTap';
 import { type PressHandler, usePressGuard } from './usePressGuard';
 
 export type TouchableProps = Omit<PressableProps, 'children' | 'disabled' | 'onPress' | 'style'> & {
@@ -31,7 +32,10 @@ export function Touchable({
       {...props}
       role={role}
       disabled={isDisabled}
-      onPress={handlePress}
+      onPress={event => {
+        recordTap(event);
+        handlePress();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
