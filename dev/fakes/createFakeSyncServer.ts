@@ -39,13 +39,8 @@ export function createFakeSyncServer({ pageSize = MAX_BATCH_SIZE } = {}) {
     }
   }
 
-  function closeSubscriptions(storeKey?: string): void {
-    for (const [listener, key] of [...listeners]) {
-      if (storeKey === undefined || key === storeKey) {
-        listeners.delete(listener);
-        listener.onClose();
-      }
-    }
+  function notifyListeners(storeKey: string): void {
+    listeners.forEach((key, listener) => key === storeKey && listener.onChange());
   }
 
   function push(storeKey: string, records: readonly EncryptedRecord[]): string[] {
@@ -67,7 +62,7 @@ export function createFakeSyncServer({ pageSize = MAX_BATCH_SIZE } = {}) {
       }
     }
     if (store.revision > previousRevision) {
-      listeners.forEach((key, listener) => key === storeKey && listener.onChange());
+      notifyListeners(storeKey);
     }
     return records.map(record => record.id);
   }
@@ -98,7 +93,7 @@ export function createFakeSyncServer({ pageSize = MAX_BATCH_SIZE } = {}) {
       authorize(storeKey);
       stores.delete(storeKey);
       deletedKeys.add(storeKey);
-      closeSubscriptions(storeKey);
+      notifyListeners(storeKey);
     },
     subscribe(storeKey: string, listener: StoreListener) {
       authorize(storeKey);
@@ -106,7 +101,11 @@ export function createFakeSyncServer({ pageSize = MAX_BATCH_SIZE } = {}) {
       listener.onChange();
       return () => void listeners.delete(listener);
     },
-    closeSubscriptions,
+    closeSubscriptions(): void {
+      const closedListeners = [...listeners.keys()];
+      listeners.clear();
+      closedListeners.forEach(listener => listener.onClose());
+    },
     getSubscriptionCount: () => listeners.size,
     /** The stored records of every store. Changing one changes what the server returns. */
     listRecords: () =>

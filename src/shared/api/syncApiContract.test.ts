@@ -169,12 +169,17 @@ describe.each(Object.keys(BACKENDS))('%s', name => {
     unsubscribe();
   });
 
-  test('closes a subscription when its store is deleted', async () => {
-    await api.push(store, [buildRecord()]);
-    const { waitForEvent } = subscribe();
+  test('notifies a subscriber when its store is deleted', async () => {
+    const { waitForEvent, unsubscribe } = subscribe();
     await waitForEvent('change');
-    const closure = waitForEvent('close');
+    const notice = waitForEvent('change');
     await api.deleteStore(store);
-    expect(await closure).toBe('close');
+    expect(await notice).toBe('change');
+    unsubscribe();
+  });
+
+  test('closes a new subscription to a deleted store', async () => {
+    await api.deleteStore(store);
+    expect(await subscribe().waitForEvent('close')).toBe('close');
   });
 });
