@@ -14,7 +14,6 @@ import { useAppDispatch } from '../../shared/store/thunk';
 import { spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
-import { ErrorText } from '../../shared/ui/ErrorText';
 import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { Section } from '../../shared/ui/Section';
 import { Text } from '../../shared/ui/Text';
@@ -43,7 +42,8 @@ export function JoinSyncScreen() {
         setError('code', { message: t(`join.errors.${result}`) }, { shouldFocus: true });
       }
     } catch (error) {
-      setError('root', { message: reportRequestError(logger, 'join store', error) });
+      const message = reportRequestError(logger, 'join store', error);
+      setError('serverUrl', { message }, { shouldFocus: true });
     }
   });
 
@@ -56,10 +56,7 @@ export function JoinSyncScreen() {
   }
 
   const footer = (
-    <>
-      <ErrorText message={formState.errors.root?.message} />
-      <Button label={t('join.submit')} isLoading={formState.isSubmitting} onPress={submit} />
-    </>
+    <Button label={t('join.submit')} isLoading={formState.isSubmitting} onPress={submit} />
   );
   return (
     <StackScreen title={t('join.title')} footer={footer}>
