@@ -8,6 +8,7 @@ import { readDoseEvents, readDoseEventsByIds } from './doseEventRepository';
 import { readDismissedEventIds } from './earlierDoseQuestions';
 import { readExtraDose, readExtraDoses, readLastTakenAt } from './extraDoseRepository';
 import { findNextDose } from './findNextDose';
+import { assertDateIsStored } from './updateDoseEvents';
 
 async function readNextDoseTime({ database, clock }: Services): Promise<LocalDateTime | null> {
   const now = readClock(clock);
@@ -19,8 +20,9 @@ async function readNextDoseTime({ database, clock }: Services): Promise<LocalDat
   return times.sort()[0] ?? null;
 }
 
-export const useTodayDoses = defineQuery('todayDoses', async (services, today: LocalDate) => {
+export async function readTodayDoses(services: Services, today: LocalDate) {
   const { database } = services;
+  await assertDateIsStored(database, today);
   const events = await readDoseEvents(database, { from: addDays(today, -1), to: today });
   const hasPendingDose = events.some(event => event.status === 'pending');
   return {
@@ -31,7 +33,9 @@ export const useTodayDoses = defineQuery('todayDoses', async (services, today: L
     /** The first dose of a later day. It is read only when today has no pending dose. */
     laterDoseTime: hasPendingDose ? null : await readNextDoseTime(services),
   };
-});
+}
+
+export const useTodayDoses = defineQuery('todayDoses', readTodayDoses);
 
 export type TodayDoses = NonNullable<ReturnType<typeof useTodayDoses>['data']>;
 

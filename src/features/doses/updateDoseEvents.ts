@@ -27,6 +27,14 @@ const DAYS_PER_BATCH = 45;
 
 const lastRolloverDate = defineStoredValue<LocalDate | null>('lastRolloverDate', null);
 
+/** Rejects when every rollover to `date` has failed, so that missing rows never read as no doses. */
+export async function assertDateIsStored(db: SqlExecutor, date: LocalDate): Promise<void> {
+  const rolloverDate = await lastRolloverDate.read(db);
+  if (rolloverDate !== null && date > addDays(rolloverDate, STORED_DAYS_AHEAD)) {
+    throw new Error(`date ${date} has no dose events: the last rollover was on ${rolloverDate}`);
+  }
+}
+
 /** Moves the end of the stored days to today + 7, in either direction. */
 async function rollOver(tx: SqlExecutor, today: LocalDate): Promise<void> {
   const previousDate = await lastRolloverDate.read(tx);
