@@ -11,6 +11,7 @@ import { buildMedicationInput } from '../../../dev/testing/medicationInputs';
 import { readClock } from '../../shared/datetime/clockReading';
 import { addDays } from '../../shared/datetime/localDate';
 import { readMedications } from '../medications/medicationRepository';
+import { archiveMedication, unarchiveMedication } from '../medications/medicationThunks';
 import { updateMedication } from '../medications/saveMedication';
 import { takeDose, undoDoses } from './doseThunks';
 import { projectDoses } from './projectDoses';
@@ -73,12 +74,13 @@ test('undoing a dose whose slot has moved shows only the new slot', async () => 
   expect(await app.readEvents()).toMatchObject([{ scheduledAt: '2027-06-10T09:00' }]);
 });
 
-test('after any edits, logs, travel and clock changes, the stored doses equal a projection', async () => {
+test('after any edits, archiving, logs, travel and clock changes, the stored doses equal a projection', async () => {
   const stepArbitrary = fc.oneof(
     fc.record({ rule: ruleArbitrary }),
     fc.record({ minuteCount: fc.integer({ min: -3000, max: 20_000 }) }),
     fc.record({ zone: timeZoneArbitrary }),
     fc.record({ toggledIndex: fc.nat(20) }),
+    fc.record({ thunk: fc.constantFrom(archiveMedication, unarchiveMedication) }),
   );
   const describeDoses = doses =>
     doses.map(dose => `${dose.scheduledAt} ${dose.amount} ${dose.placebo}`);
@@ -96,6 +98,8 @@ test('after any edits, logs, travel and clock changes, the stored doses equal a 
         for (const step of steps) {
           if (step.rule) {
             await app.run(updateMedication(id, buildMedicationInput({ rule: step.rule })));
+          } else if (step.thunk) {
+            await app.run(step.thunk(id));
           } else if (step.zone) {
             clock.setTimeZone(step.zone);
           } else if (step.toggledIndex === undefined) {

@@ -1,7 +1,10 @@
+import { parse } from 'csv-parse/sync';
 import { v4 as createUuid } from 'uuid';
 
+import { seedPlus } from '../../../dev/scenarios/seedMedication';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { buildMedicationInput, buildRule } from '../../../dev/testing/medicationInputs';
+import { writeCsvFile } from '../csvExport/writeCsvFile';
 import { takeDose } from '../doses/doseThunks';
 import { readMedication, readMedications } from './medicationRepository';
 import { createMedication, updateMedication } from './saveMedication';
@@ -16,6 +19,18 @@ describe('creating', () => {
     const app = await createTestApp();
     await app.addMedication({ rule: { startDate: '2027-06-01' } });
     expect(await app.readEvents('2027-06-01', '2027-06-09')).toEqual([]);
+  });
+
+  test('day 10 of a pack has doses from that day through day 21', async () => {
+    const app = await createTestApp({ scenario: seedPlus });
+    const cycle = { activeDays: 21, pauseDays: 7, pauseKind: 'pause' };
+    await app.addMedication({ rule: { type: 'cycle', cycle, startDate: '2027-06-01' } });
+    await app.setLocalTime('2027-06-16T07:00');
+    const events = await app.readEvents('2027-06-01', '2027-06-23');
+    expect([events[0].scheduledAt, events.pop().scheduledAt]).toEqual([
+      '2027-06-10T08:00',
+      '2027-06-21T08:00',
+    ]);
   });
 
   test('a time that has passed today gets a dose', async () => {
@@ -74,6 +89,20 @@ describe('editing', () => {
     await editMedication(app, id, { rule: { ...rule, amount: 10 } });
     const events = await app.readEvents('2027-06-09', '2027-06-10');
     expect(events.map(event => event.amount)).toEqual([5, 10]);
+  });
+
+  test('after a new amount, the CSV has the old amount for earlier days', async () => {
+    const app = await createTestApp({ now: '2027-06-09T07:00' });
+    const rule = { startDate: '2027-06-09', amount: 5 };
+    const id = await app.addMedication({ rule });
+    await app.setLocalTime('2027-06-10T07:00');
+    await editMedication(app, id, { rule: { ...rule, amount: 10 } });
+    await (await writeCsvFile(app.services, { from: '2027-06-09', to: '2027-06-10' })).share();
+    const { text } = app.services.files.getSharedFiles().pop();
+    expect(parse(text, { bom: true, columns: true })).toMatchObject([
+      { amount: '5' },
+      { amount: '10' },
+    ]);
   });
 
   test('a new name creates no revision', async () => {
