@@ -55,12 +55,13 @@ export async function countMissedDoses(db: SqlExecutor, range: DateRange): Promi
   return row?.count ?? 0;
 }
 
-/** Ordered by time. */
+/** In the order of `readDoseEvents`. */
 export function readMissedDoses(db: SqlExecutor, range: DateRange): Promise<DoseEvent[]> {
   return selectDoseEvents(
     db,
-    `FROM visible_dose_events AS event WHERE scheduled_at BETWEEN ? AND ? AND status = 'missed'
-     ORDER BY scheduled_at, medication_id`,
+    `FROM visible_dose_events AS event CROSS JOIN medications ON medications.id = medication_id
+     WHERE scheduled_at BETWEEN ? AND ? AND status = 'missed'
+     ORDER BY scheduled_at, created_at, medication_id`,
     getRangeBounds(range),
   );
 }

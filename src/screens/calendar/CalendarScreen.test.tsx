@@ -92,6 +92,19 @@ describe('Missed review', () => {
     expect(screen.getByText(/^38 missed doses/)).toBeOnTheScreen();
   });
 
+  test('a day is logged as taken at its scheduled times, and Undo restores it', async () => {
+    const app = await openMissedReview('2027-06-10T07:00');
+    await app.press('I took these, Yesterday');
+    await app.press('Log as taken');
+    expect(await app.readEvents('2027-06-09')).toMatchObject([
+      { status: 'taken', actionAt: '2027-06-09T08:00' },
+      { status: 'taken', actionAt: '2027-06-09T20:00' },
+    ]);
+
+    await app.press('Undo');
+    expect(screen.getByText(/^38 missed doses/)).toBeOnTheScreen();
+  });
+
   test('Skip all leaves a dose that became missed after the confirmation opened', async () => {
     const app = await openMissedReview('2027-06-10T09:59');
     await app.press('Skip all 38 doses');

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DoseEvent } from '../../features/doses/doseEvent';
 import { useMissedDoses } from '../../features/history/historyQueries';
 import { MISSED_REVIEW_DAYS } from '../../features/history/historyRanges';
 import { useFormatter } from '../../features/localization/useFormatter';
-import type { LocalDate } from '../../shared/datetime/types';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -13,17 +11,17 @@ import { ErrorState } from '../../shared/ui/ErrorState';
 import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { SkeletonList } from '../../shared/ui/SkeletonList';
 import { MissedDoseList } from '../../widgets/history/MissedDoseList';
-import { SkipMissedDialog, type SkipRequest } from '../../widgets/history/SkipMissedDialog';
+import { BulkLogDialog, type BulkLogRequest } from '../../widgets/history/BulkLogDialog';
 
 export function MissedReviewScreen({ navigation }: ScreenProps<'MissedReview'>) {
   const { t } = useTranslation(['calendar', 'common']);
   const { formatCount } = useFormatter();
   const { data: doses, isError, retry } = useMissedDoses();
-  const [skipRequest, setSkipRequest] = useState<SkipRequest | null>(null);
+  const [request, setRequest] = useState<BulkLogRequest | null>(null);
   const listedDoses = isError ? [] : doses ?? [];
 
-  function requestSkip(selectedDoses: readonly DoseEvent[], date: LocalDate | null) {
-    setSkipRequest({ eventIds: selectedDoses.map(({ id }) => id), date });
+  function requestSkipAll() {
+    setRequest({ status: 'skipped', eventIds: listedDoses.map(({ id }) => id), date: null });
   }
 
   function renderContent() {
@@ -34,7 +32,7 @@ export function MissedReviewScreen({ navigation }: ScreenProps<'MissedReview'>) 
       return <SkeletonList rowCount={5} />;
     }
     if (doses.length > 0) {
-      return <MissedDoseList doses={doses} onSkipDay={requestSkip} />;
+      return <MissedDoseList doses={doses} onLogDay={setRequest} />;
     }
     return (
       <EmptyState
@@ -55,15 +53,13 @@ export function MissedReviewScreen({ navigation }: ScreenProps<'MissedReview'>) 
           <Button
             variant="secondary"
             label={t('review.skipEverything', { value: formatCount(listedDoses.length) })}
-            onPress={() => requestSkip(listedDoses, null)}
+            onPress={requestSkipAll}
           />
         )
       }
     >
       {renderContent()}
-      {skipRequest && (
-        <SkipMissedDialog request={skipRequest} onClose={() => setSkipRequest(null)} />
-      )}
+      {request && <BulkLogDialog request={request} onClose={() => setRequest(null)} />}
     </StackScreen>
   );
 }

@@ -11,11 +11,11 @@ import type { LabeledAction } from '../../shared/ui/usePressGuard';
 type DayGroupHeaderProps = {
   title: string;
   detail?: string | null;
-  action?: LabeledAction & { accessibilityLabel: string };
+  actions?: readonly (LabeledAction & { accessibilityLabel: string })[];
 };
 
 /** The top of a day's card. `DayGroupRow`s follow it as separate items of a virtualized list. */
-export function DayGroupHeader({ title, detail, action }: DayGroupHeaderProps) {
+export function DayGroupHeader({ title, detail, actions }: DayGroupHeaderProps) {
   const { t } = useTranslation('doses');
   const styles = useStyles();
   const separator = useIsLargeText() ? '\n' : t('detailSeparator');
@@ -25,13 +25,14 @@ export function DayGroupHeader({ title, detail, action }: DayGroupHeaderProps) {
         role="heading"
         variant="labelMedium"
         tone="secondary"
-        isCentered={!action}
+        isCentered={!actions}
         style={styles.title}
       >
         {detail ? title + separator + detail : title}
       </Text>
-      {action && (
+      {actions?.map(action => (
         <Touchable
+          key={action.label}
           aria-label={action.accessibilityLabel}
           onPress={action.onPress}
           style={styles.action}
@@ -40,7 +41,7 @@ export function DayGroupHeader({ title, detail, action }: DayGroupHeaderProps) {
             {action.label}
           </Text>
         </Touchable>
-      )}
+      ))}
     </View>
   );
 }
@@ -50,7 +51,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    columnGap: spacing.lg,
     marginTop: spacing.md,
     paddingHorizontal: spacing.inset,
     borderTopLeftRadius: radii.card,

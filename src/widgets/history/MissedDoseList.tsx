@@ -14,17 +14,18 @@ import { useToday } from '../../shared/store/clockSlice';
 import { spacing } from '../../shared/theme/metrics';
 import { Text } from '../../shared/ui/Text';
 import { DoseRow } from '../doses/DoseRow';
+import type { BulkLogRequest } from './BulkLogDialog';
 import { DayGroupHeader } from './DayGroupHeader';
 import { DayGroupRow } from './DayGroupRow';
 
 type MissedDoseListProps = {
   /** Ordered by time. */
   doses: readonly DoseEvent[];
-  onSkipDay(doses: readonly DoseEvent[], date: LocalDate): void;
+  onLogDay(request: BulkLogRequest): void;
 };
 
 /** Groups `doses` by day, newest day first. */
-export function MissedDoseList({ doses, onSkipDay }: MissedDoseListProps) {
+export function MissedDoseList({ doses, onLogDay }: MissedDoseListProps) {
   const { t } = useTranslation('calendar');
   const formatter = useFormatter();
   const today = useToday();
@@ -38,18 +39,19 @@ export function MissedDoseList({ doses, onSkipDay }: MissedDoseListProps) {
 
   function renderDayHeader(date: LocalDate, dayDoses: readonly DoseEvent[]) {
     const title = formatter.formatRelativeDate(date, today);
-    const label = t('review.skip', { count: dayDoses.length });
-    return (
-      <DayGroupHeader
-        title={title}
-        detail={describeCounts(countDoses(dayDoses), formatter)}
-        action={{
-          label,
-          accessibilityLabel: t('review.skipDay', { action: label, date: title }),
-          onPress: () => onSkipDay(dayDoses, date),
-        }}
-      />
-    );
+    const eventIds = dayDoses.map(({ id }) => id);
+    const statuses: BulkLogRequest['status'][] =
+      eventIds.length > 1 ? ['taken', 'skipped'] : ['skipped'];
+    const actions = statuses.map(status => {
+      const label = t(`review.${status}.action`, { count: eventIds.length });
+      return {
+        label,
+        accessibilityLabel: t('review.dayAction', { action: label, date: title }),
+        onPress: () => onLogDay({ status, eventIds, date }),
+      };
+    });
+    const detail = describeCounts(countDoses(dayDoses), formatter);
+    return <DayGroupHeader title={title} detail={detail} actions={actions} />;
   }
 
   return (
