@@ -32,6 +32,13 @@ test.each<Partial<ScheduleRule>>([
   expect(schema.parse(buildDraft(toRuleDraft(rule, formatter))).rule).toEqual(rule);
 });
 
+test('asks for the amount when a phased plan changes to another type', () => {
+  const phases = [40, 5].map(amount => ({ lengthDays: 7, amount }));
+  const draft = toRuleDraft(buildRule({ type: 'phased', phases, amount: 40 }), formatter);
+  const { error } = schema.safeParse(buildDraft({ ...draft, type: 'daily' }));
+  expect(error?.issues).toMatchObject([{ path: ['amount'] }]);
+});
+
 test('preserves a stored rule that overrides the amount at only some times', () => {
   const stored = buildRule({ times: ['08:00', '20:00'], timeAmounts: { '08:00': 250 } });
   const { rule } = schema.parse(buildDraft(toRuleDraft(stored, formatter)));

@@ -79,7 +79,8 @@ export function toRuleDraft(rule: ScheduleRule, { formatDecimal }: Formatter): R
   return {
     ...createRuleDraft(rule.startDate),
     type: rule.type,
-    amount: formatDecimal(rule.amount),
+    // A phased rule's `amount` is that of its first phase, which must not carry over to another type.
+    amount: rule.type === 'phased' ? '' : formatDecimal(rule.amount),
     unit: rule.unit,
     endDate: rule.endDate ?? null,
     hasTimeAmounts: timeAmounts !== undefined,

@@ -12,8 +12,19 @@ export const useKeptDuplicateIds = defineQuery('keptDuplicateIds', ({ database }
 );
 
 /** Names with the same key count as duplicates. */
-export function getNameKey(name: string): string {
+function getNameKey(name: string): string {
   return name.normalize().replace(/\s+/g, ' ').trim().toLowerCase();
+}
+
+/** The active medication, other than `id`, that has the same name. */
+export function findActiveDuplicate(
+  medications: readonly Medication[],
+  { id, name }: Pick<Medication, 'id' | 'name'>,
+): Medication | undefined {
+  const key = getNameKey(name);
+  return medications.find(
+    other => other.active && other.id !== id && getNameKey(other.name) === key,
+  );
 }
 
 /** The first group of active medications that share a name, unless the user kept all of them. */

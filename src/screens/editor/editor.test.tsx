@@ -6,6 +6,7 @@ import { renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
 import { readMedications } from '../../features/medications/medicationRepository';
 import { deleteMedication } from '../../features/medications/medicationThunks';
 import { updateMedication } from '../../features/medications/saveMedication';
+import { FREE_SOUND_IDS, SOUND_IDS } from '../../shared/sounds/soundIds';
 
 const METFORMIN_ID = getSeedMedicationId('Metformin');
 
@@ -207,4 +208,83 @@ test('renames a plan that is read-only after a lapse', async () => {
   await app.press('Save');
   const renamed = (await readStored(app)).find(({ name }) => name === 'Prednisone');
   expect(renamed?.revisions).toHaveLength(1);
+});
+
+describe('duplicate name', () => {
+  test('is reported whatever its case and spacing', async () => {
+    const app = await renderApp({ scenario: 'two-doses' });
+    await startMedication(app, ' METFORMIN ');
+    expect(screen.getByText(/^Metformin is already on your list/)).toBeOnTheScreen();
+  });
+
+  test('is not reported while the stored name is unchanged', async () => {
+    const app = await renderApp({ scenario: 'two-doses' });
+    await app.addMedication({ name: 'Metformin' });
+    await editMedication(app);
+    expect(screen.queryByText(/already on your list/)).toBeNull();
+  });
+});
+
+describe('options', () => {
+  async function saveEdit(app: RenderedApp) {
+    await app.press('Save');
+    return (await readStored(app))[0];
+  }
+
+  async function openEditor() {
+    const app = await renderApp({ scenario: 'two-doses' });
+    await editMedication(app);
+    return app;
+  }
+
+  test('saves the repeats from their sheet', async () => {
+    const app = await openEditor();
+    await app.press(/^Repeat until confirmed, /);
+    await app.press('Every 30 minutes');
+    await app.press('Up to 6 times');
+    await app.press('Done');
+    expect(await saveEdit(app)).toMatchObject({ schedule: { repeatMinutes: 30, repeatMax: 6 } });
+  });
+
+  test('saves the notes from their sheet', async () => {
+    const app = await openEditor();
+    await app.press(/^Notes, /);
+    await app.type('Your note', ' With food ');
+    await app.press('Done');
+    expect(await saveEdit(app)).toMatchObject({ notes: 'With food' });
+  });
+
+  test('leaves private wording off when the Paywall is closed', async () => {
+    const app = await openEditor();
+    await app.press(/^Private wording/);
+    await app.press('Close');
+    expect(await saveEdit(app)).toMatchObject({ privateWording: false });
+  });
+
+  test('turns private wording on after a purchase', async () => {
+    const app = await openEditor();
+    await app.press(/^Private wording/);
+    await app.press('Get Plus');
+    expect(await saveEdit(app)).toMatchObject({ privateWording: true });
+  });
+
+  test('selects a locked sound after a purchase', async () => {
+    const app = await openEditor();
+    await app.press(/^Sound, /);
+    await app.press(screen.getAllByRole('radio', { name: /Plus/ })[0]!);
+    await app.press('Get Plus');
+    await app.press('Done');
+    const paidSound = SOUND_IDS.find(sound => !FREE_SOUND_IDS.includes(sound));
+    expect(await saveEdit(app)).toMatchObject({ sound: paidSound });
+  });
+
+  test('keeps both the draft and a supply that was set up from the editor', async () => {
+    const app = await openEditor();
+    await app.type('Name', 'Metformin XR');
+    await app.press('Supply and refills, Not counting');
+    await app.type('You have now', '56');
+    await app.press('Start tracking');
+    await app.press('Back');
+    expect(await saveEdit(app)).toMatchObject({ name: 'Metformin XR', supply: { unit: 'tablet' } });
+  });
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { searchDrugNames } from '../../features/drugNames/searchDrugNames';
-import { findActiveDuplicate } from '../../features/editor/findActiveDuplicate';
+import { findActiveDuplicate } from '../../features/medications/duplicateNames';
 import { useMedications } from '../../features/medications/medicationsSlice';
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { spacing } from '../../shared/theme/metrics';
@@ -25,8 +25,10 @@ type NameFieldProps = {
 export function NameField({ hasSuggestions, onType, onComplete }: NameFieldProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
-  const { id, baseline, draft, errors, updateDraft, validateFields } = useEditor();
-  const duplicate = findActiveDuplicate(useMedications(), { id, name: draft.name });
+  const { id, baseline, draft, errors, medication, updateDraft, validateFields } = useEditor();
+  const medications = useMedications();
+  const isNewActiveName = !medication || (medication.active && draft.name !== medication.name);
+  const duplicate = isNewActiveName && findActiveDuplicate(medications, { id, name: draft.name });
   const suggestions = hasSuggestions
     ? searchDrugNames(draft.name, SUGGESTION_LIMIT).filter(name => name !== draft.name)
     : [];

@@ -66,7 +66,7 @@ export function OptionsCard({ isPlanReadOnly }: { isPlanReadOnly: boolean }) {
           onPress={() => navigation.navigate('EditorNotes')}
         />
       </ErrorAnchor>
-      {medication && (
+      {medication?.active && (
         <LabelValueRow
           label={t('supply.label')}
           value={t(medication.supply ? 'supply.on' : 'supply.off')}
