@@ -20,6 +20,17 @@ export const TABLET_SUPPLY: SupplySettings = {
   warningDays: 7,
 };
 
+const WEEK_AWAY_MEDICATIONS: [name: string, amount: number, times: string[], quantity: number][] = [
+  ['Metformin', 500, ['08:00', '20:00'], 36],
+  ['Ramipril', 5, ['08:00'], 18],
+  ['Amlodipine', 10, ['08:00'], 19],
+  ['Apixaban', 5, ['08:00', '20:00'], 112],
+  ['Bisoprolol', 2.5, ['08:00'], 56],
+  ['Omeprazole', 20, ['07:30'], 56],
+  ['Furosemide', 40, ['08:00', '13:00'], 84],
+  ['Atorvastatin', 20, ['20:00'], 28],
+];
+
 type EntrySeed = [kind: SupplyCount['kind'], quantity: number, daysAgo: number];
 
 /** Metformin twice a day unless `seed` differs. Every dose is taken; entries are made at 06:30. */
@@ -62,6 +73,19 @@ export const supplyScenarios = {
       name: 'Carbidopa, levodopa and entacapone extended-release film-coated tablets (orange)',
       supply: { ...TABLET_SUPPLY, unit },
     });
+  },
+  /** Eight medications, three of them low, with nothing logged for the last seven days. */
+  async 'supply-week-away'(services) {
+    const lastOpenedOn = addDays(readClock(services.clock).date, -8);
+    await seedPlus(services);
+    for (const [name, amount, times, quantity] of WEEK_AWAY_MEDICATIONS) {
+      await seedSupply(services, [['count', quantity, 20]], {
+        name,
+        rule: { amount, times },
+        supply: { ...TABLET_SUPPLY, doseAmount: amount },
+        getOutcome: slot => (slot.date <= lastOpenedOn ? 5 : null),
+      });
+    }
   },
   /** Restoring dev/fixtures/backup-v1.json adds a second Metformin. */
   async 'same-name-as-backup'(services) {

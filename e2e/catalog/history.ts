@@ -80,6 +80,8 @@ export const entries: CatalogEntry[] = [
 
   createEntry('missed-review', 'typical', review),
   createEntry('missed-review-skip-all', 'long-absence', [...review, press('button', /all \d+/)]),
+  createEntry('missed-review-week', 'supply-week-away', review),
+  createEntry('missed-review-take-day', 'long-absence', [...review, press('button', /^I took/)]),
   createEntry('missed-review-empty', 'two-doses', review, { now: '2027-06-19T07:00' }),
   createEntry('missed-review-loading', 'two-doses', [
     calendar,

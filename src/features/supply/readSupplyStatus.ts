@@ -10,7 +10,7 @@ import type { Medication, SupplySettings } from '../medications/medicationSchema
 import { forecastSupply, type SupplyForecast } from './forecastSupply';
 import { readSupplyCounts, type SupplyCount } from './supplyCountRepository';
 import { getSupplyUse, sumSupplyUse } from './supplyUse';
-import { readDosesTakenAfter } from './takenDoseRepository';
+import { sumDosesTakenAfter } from './takenDoseRepository';
 
 type TrackedSupply = {
   settings: SupplySettings;
@@ -74,7 +74,7 @@ export async function readSupplyStatus(
   const latestEntry = refills[refills.length - 1] ?? count;
   const tracked = { settings, entryId: latestEntry.id };
 
-  const usedQuantity = sumSupplyUse(await readDosesTakenAfter(db, count, now.timeZone), settings);
+  const usedQuantity = sumSupplyUse(await sumDosesTakenAfter(db, count), settings);
   const doseUse = getSupplyUse(getDefaultAmount(medication, now), settings);
   const hasOtherUnit = [count, ...refills].some(entry => entry.unit !== settings.unit);
   if (usedQuantity === null || doseUse === null || hasOtherUnit) {

@@ -14,7 +14,7 @@ import { archiveMedication } from '../medications/medicationThunks';
 import { updateMedication } from '../medications/saveMedication';
 import { planSupplyNotices } from './planSupplyNotices';
 import { readSupplyStatus } from './readSupplyStatus';
-import { dismissSupplyAlert, readSupplyAlerts } from './supplyAlerts';
+import { dismissSupplyAlerts, readSupplyAlerts } from './supplyAlerts';
 import { saveSupplyEntry, saveSupplySettings, stopSupplyTracking } from './supplyThunks';
 
 /** Counts `quantity` tablets of 500 mg on 2027-06-10 at 07:00. */
@@ -100,13 +100,17 @@ describe('remainder', () => {
     expect(await app.readStatus()).toMatchObject({ remaining: 20 });
   });
 
-  it('subtracts a dose from after a count that has a later local time', async () => {
+  it('does not change with the time zone', async () => {
     const app = await setUpSupply();
     await app.setLocalTime('2027-06-10T12:00');
     await app.saveEntry('count', 20);
     await app.setTimeZone('America/New_York');
     await app.setLocalTime('2027-06-10T08:00');
     await app.run(takeDose(app.eventId));
+    await app.setLocalTime('2027-06-11T08:00');
+    await app.run(takeDose((await app.readEvents())[0]!.id));
+    expect(await app.readStatus()).toMatchObject({ remaining: 19 });
+    await app.setTimeZone('Europe/Berlin');
     expect(await app.readStatus()).toMatchObject({ remaining: 19 });
   });
 
@@ -240,9 +244,7 @@ describe('warning', () => {
 
   it('stays dismissed until the next count', async () => {
     const app = await setUpSupply(5);
-    for (const alert of await readSupplyAlerts(app.services)) {
-      await app.run(dismissSupplyAlert(alert));
-    }
+    await app.run(dismissSupplyAlerts(await readSupplyAlerts(app.services)));
     await app.run(takeDose(app.eventId));
     expect(await readSupplyAlerts(app.services)).toEqual([]);
     await app.saveEntry('count', 3);

@@ -28,10 +28,11 @@ export async function readSupplyAlerts({ database, clock }: Services): Promise<S
 
 export const useSupplyAlerts = defineQuery('supplyAlerts', readSupplyAlerts);
 
-/** Hides the alert until the medication's next count or refill. */
-export function dismissSupplyAlert({ medicationId, status }: SupplyAlert): AppThunk {
+/** Hides each alert until its medication's next count or refill. */
+export function dismissSupplyAlerts(alerts: readonly SupplyAlert[]): AppThunk {
   return commitChange(async tx => {
     const keys = await dismissedAlertKeys.read(tx);
-    await dismissedAlertKeys.write(tx, { ...keys, [medicationId]: getAlertKey(status) });
+    const entries = alerts.map(({ medicationId, status }) => [medicationId, getAlertKey(status)]);
+    await dismissedAlertKeys.write(tx, { ...keys, ...Object.fromEntries(entries) });
   });
 }

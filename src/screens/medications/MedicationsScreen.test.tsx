@@ -89,3 +89,28 @@ test('the detail screen reports a deletion made elsewhere and closes its dialog'
   expect(screen.getByText('This medication was deleted')).toBeOnTheScreen();
   expect(screen.queryByText('Delete Metformin?')).toBeNull();
 });
+
+describe('supply after a week away', () => {
+  test('one banner names every low supply and opens the list', async () => {
+    const app = await renderApp({ scenario: 'supply-week-away' });
+    expect(screen.getByText('3 medications are running low')).toBeOnTheScreen();
+    await app.press('See what’s left');
+    expect(
+      screen.getByRole('button', { name: /^Ramipril, .*Supply left, 5 days$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('Dismiss hides the banner for every supply that it names', async () => {
+    const app = await renderApp({ scenario: 'supply-week-away' });
+    await app.press('Dismiss');
+    expect(screen.queryByText(/running low/)).toBeNull();
+  });
+
+  test('the ledger states the missed doses that were not subtracted', async () => {
+    const app = await renderApp({ scenario: 'supply-week-away' });
+    await app.press('Medications');
+    await app.press(/^Ramipril, /);
+    await app.press(/5 tablets left/);
+    expect(screen.getByText(/^7 doses since then are logged as missed/)).toBeOnTheScreen();
+  });
+});

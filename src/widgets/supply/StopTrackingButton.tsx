@@ -6,17 +6,18 @@ import { stopSupplyTracking } from '../../features/supply/supplyThunks';
 import { Button } from '../../shared/ui/Button';
 import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
 import { Gutter } from '../../shared/ui/Gutter';
-import { useSupplyChange } from './useSupplyChange';
+import { useDoseFeedback } from '../doses/useDoseFeedback';
 
 export function StopTrackingButton({ medicationId }: { medicationId: string }) {
   const { t } = useTranslation('supply');
   const navigation = useNavigation();
-  const applyChange = useSupplyChange();
+  const { saveChange } = useDoseFeedback();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function stopTracking() {
     setIsConfirming(false);
-    if ((await applyChange(stopSupplyTracking(medicationId))) && navigation.isFocused()) {
+    const isSaved = (await saveChange(stopSupplyTracking(medicationId))) !== null;
+    if (isSaved && navigation.isFocused()) {
       navigation.goBack();
     }
   }

@@ -6,7 +6,7 @@ import { useFormatter } from '../../features/localization/useFormatter';
 import { useMedications } from '../../features/medications/medicationsSlice';
 import { describeForecast, describeRemaining } from '../../features/supply/describeSupply';
 import {
-  dismissSupplyAlert,
+  dismissSupplyAlerts,
   type SupplyAlert,
   useSupplyAlerts,
 } from '../../features/supply/supplyAlerts';
@@ -14,17 +14,19 @@ import { useToday } from '../../shared/store/clockSlice';
 import { skipToken } from '../../shared/store/defineQuery';
 import { Banner } from '../../shared/ui/Banner';
 import { Gutter } from '../../shared/ui/Gutter';
-import { useSupplyChange } from './useSupplyChange';
+import { useDoseFeedback } from '../doses/useDoseFeedback';
 
-function SupplyBanner({ alert }: { alert: SupplyAlert }) {
+/** One banner for all supplies that are low or need a new count, so that doses stay in view. */
+export function SupplyBanners() {
   const { t } = useTranslation(['supply', 'common']);
   const navigation = useNavigation();
   const formatter = useFormatter();
   const today = useToday();
-  const applyChange = useSupplyChange();
-  const { medicationId, name, status } = alert;
+  const { saveChange } = useDoseFeedback();
+  const isAnyTracked = useMedications().some(({ active, supply }) => active && supply);
+  const alerts = useSupplyAlerts(isAnyTracked ? undefined : skipToken).data ?? [];
 
-  function getContent() {
+  function getSingleContent({ medicationId, name, status }: SupplyAlert) {
     if (status.kind === 'unitChanged') {
       const onPress = () => navigation.navigate('Supply', { medicationId });
       return {
@@ -43,24 +45,30 @@ function SupplyBanner({ alert }: { alert: SupplyAlert }) {
     };
   }
 
+  function getGroupContent() {
+    const isEachLow = alerts.every(({ status }) => status.kind === 'known');
+    const onPress = () => navigation.navigate('Tabs', { screen: 'Medications' });
+    return {
+      title: t(isEachLow ? 'banner.groupLowTitle' : 'banner.groupTitle', { count: alerts.length }),
+      message: formatter.formatList(alerts.map(({ name }) => name)),
+      action: { label: t('banner.groupAction'), onPress },
+    };
+  }
+
+  if (!alerts[0]) {
+    return null;
+  }
   return (
     <Gutter>
       <Banner
-        {...getContent()}
+        {...(alerts.length === 1 ? getSingleContent(alerts[0]) : getGroupContent())}
         tone="warning"
         icon={PillBottle}
         secondaryAction={{
           label: t('common:dismiss'),
-          onPress: () => applyChange(dismissSupplyAlert(alert)),
+          onPress: () => saveChange(dismissSupplyAlerts(alerts)),
         }}
       />
     </Gutter>
   );
-}
-
-/** One banner for each supply that is low or needs a new count. */
-export function SupplyBanners() {
-  const isAnyTracked = useMedications().some(({ active, supply }) => active && supply);
-  const alerts = useSupplyAlerts(isAnyTracked ? undefined : skipToken).data ?? [];
-  return alerts.map(alert => <SupplyBanner key={alert.medicationId} alert={alert} />);
 }

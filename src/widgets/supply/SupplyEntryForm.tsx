@@ -15,7 +15,7 @@ import { SplitRow } from '../../shared/ui/SplitRow';
 import { useToast } from '../../shared/ui/toast/useToast';
 import { useSheetSave } from '../doses/useSheetSave';
 import { AmountField } from '../inputs/AmountField';
-import { useSupplyChange } from './useSupplyChange';
+import { useDoseFeedback } from '../doses/useDoseFeedback';
 
 type SupplyEntryFormProps = {
   supply: KnownSupply;
@@ -30,7 +30,7 @@ export function SupplyEntryForm({ supply, kind, refill, sheet }: SupplyEntryForm
   const formatter = useFormatter();
   const { showToast } = useToast();
   const { save, hasFailed } = useSheetSave();
-  const applyChange = useSupplyChange();
+  const { saveChange } = useDoseFeedback();
   const { medicationId, unit } = supply.count;
   const isCount = kind === 'count';
   const [id] = useState(() => refill?.id ?? createUuid());
@@ -46,7 +46,7 @@ export function SupplyEntryForm({ supply, kind, refill, sheet }: SupplyEntryForm
   function saveQuantity(quantity: number, message: string) {
     return save(createChange(quantity), () => {
       sheet.close();
-      const onAction = () => applyChange(createChange(refill?.quantity ?? 0));
+      const onAction = () => saveChange(createChange(refill?.quantity ?? 0));
       showToast({ message, ...(!isCount && { actionLabel: t('common:undo'), onAction }) });
     });
   }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { KnownSupply } from '../../features/supply/readSupplyStatus';
+import { useMissedSinceCount } from '../../features/supply/useMissedSinceCount';
 import { useToday } from '../../shared/store/clockSlice';
 import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -12,13 +13,21 @@ import { Section } from '../../shared/ui/Section';
 export function SupplyLedger({ supply }: { supply: KnownSupply }) {
   const { t } = useTranslation('supply');
   const navigation = useNavigation();
-  const { formatAmount, formatRelativeDateTime } = useFormatter();
+  const { formatAmount, formatCount, formatRelativeDateTime } = useFormatter();
   const today = useToday();
   const { count, refills, usedQuantity, settings } = supply;
+  const missedCount = useMissedSinceCount(count).data ?? 0;
   const usedText = formatAmount(usedQuantity, settings.unit);
 
   return (
-    <Section title={t('ledger.title')}>
+    <Section
+      title={t('ledger.title')}
+      footnote={
+        missedCount > 0
+          ? t('ledger.missed', { count: missedCount, value: formatCount(missedCount) })
+          : undefined
+      }
+    >
       <Card>
         <ListRow
           title={t('ledger.count')}

@@ -27,7 +27,7 @@ import { AmountField } from '../inputs/AmountField';
 import { DiscardGuard } from '../inputs/DiscardGuard';
 import { UnitField } from '../inputs/UnitField';
 import { StopTrackingButton } from './StopTrackingButton';
-import { useSupplyChange } from './useSupplyChange';
+import { useDoseFeedback } from '../doses/useDoseFeedback';
 
 type SupplySetupFormProps = {
   medication: Medication;
@@ -39,7 +39,7 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
   const { t } = useTranslation(['supply', 'common']);
   const formatter = useFormatter();
   const now = useNow();
-  const applyChange = useSupplyChange();
+  const { saveChange } = useDoseFeedback();
   const [dose] = useState(() => getDefaultAmount(medication, now));
   const [countId] = useState(() => createUuid());
   const [initialValues] = useState(() => getInitialFormValues(dose, status, formatter));
@@ -64,7 +64,8 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
     setIsSubmitted(true);
     if (result) {
       const count = result.quantity === null ? null : { id: countId, quantity: result.quantity };
-      setIsSaved(await applyChange(saveSupplySettings(medication.id, result.settings, count)));
+      const change = saveSupplySettings(medication.id, result.settings, count);
+      setIsSaved((await saveChange(change)) !== null);
     }
   }
 
