@@ -1,3 +1,4 @@
+import { createBoundedCache } from '../../shared/createBoundedCache';
 import { getDatePart, getTimePart, MS_PER_HOUR } from '../../shared/datetime/localDateTime';
 import type {
   NotificationCategory,
@@ -7,7 +8,6 @@ import type {
 import { compareByScheduledAt, getDoseEventId } from '../doses/doseEvent';
 import type { Formatter } from '../localization/formatter';
 import { describeDosePosition } from '../schedules/describeSchedule';
-import { createBoundedCache } from './createBoundedCache';
 import {
   describeDoses,
   describeZoneChange,

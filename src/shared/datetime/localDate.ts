@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { createBoundedCache } from '../createBoundedCache';
 import type { DateRange, LocalDate } from './types';
 
 const MS_PER_DAY = 86_400_000;
@@ -8,6 +9,10 @@ const DAYS_OF_MONTH = Array.from({ length: 31 }, (_, index) => String(index + 1)
 
 /** Later than every real date. It ends a range that has no upper bound. */
 export const MAX_DATE: LocalDate = '9999-12-31';
+
+// Each refresh converts the same few dates thousands of times, and creating a moment is slow.
+const getCachedEpochDay = createBoundedCache<number>(1000);
+const getCachedDate = createBoundedCache<LocalDate>(1000);
 
 function parseDate(date: LocalDate): moment.Moment {
   // moment parses an array several times faster than a string.
@@ -18,14 +23,16 @@ function parseDate(date: LocalDate): moment.Moment {
 
 /** Days since 1970-01-01. */
 export function toEpochDay(date: LocalDate): number {
-  return parseDate(date).valueOf() / MS_PER_DAY;
+  return getCachedEpochDay(date, () => parseDate(date).valueOf() / MS_PER_DAY);
 }
 
 export function fromEpochDay(epochDay: number): LocalDate {
-  return moment
-    .utc(epochDay * MS_PER_DAY)
-    .toISOString()
-    .slice(0, 10);
+  return getCachedDate(epochDay, () =>
+    moment
+      .utc(epochDay * MS_PER_DAY)
+      .toISOString()
+      .slice(0, 10),
+  );
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

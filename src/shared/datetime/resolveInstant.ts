@@ -1,7 +1,11 @@
 import moment from 'moment-timezone';
 
+import { createBoundedCache } from '../createBoundedCache';
 import { fromUtcInstant, joinDateTime, MS_PER_MINUTE, toUtcInstant } from './localDateTime';
 import type { LocalDate, LocalDateTime, LocalTime } from './types';
+
+// Each refresh resolves the same slots again, and a zone searches its transitions one by one.
+const getCachedInstant = createBoundedCache<number>(4000);
 
 function getZone(timeZone: string): moment.MomentZone {
   const zone = moment.tz.zone(timeZone);
@@ -16,8 +20,10 @@ function getZone(timeZone: string): moment.MomentZone {
  * forward by the gap, and a repeated time resolves to its first occurrence.
  */
 export function resolveDateTime(dateTime: LocalDateTime, timeZone: string): number {
-  const utcInstant = toUtcInstant(dateTime);
-  return utcInstant + getZone(timeZone).parse(utcInstant) * MS_PER_MINUTE;
+  return getCachedInstant(`${dateTime} ${timeZone}`, () => {
+    const utcInstant = toUtcInstant(dateTime);
+    return utcInstant + getZone(timeZone).parse(utcInstant) * MS_PER_MINUTE;
+  });
 }
 
 /** `resolveDateTime` for a separate date and time, such as a slot's. */
