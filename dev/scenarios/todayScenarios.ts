@@ -1,4 +1,5 @@
 import { upsertExtraDoses } from '../../src/features/doses/extraDoseRepository';
+import { getSlotDateTime } from '../../src/features/schedules/revisionTimeline';
 import { readClock } from '../../src/shared/datetime/clockReading';
 import { addMinutes } from '../../src/shared/datetime/localDateTime';
 import { getSeedMedicationId, type Scenario, seedMedication, seedPlus } from './seedMedication';
@@ -99,6 +100,21 @@ export const todayScenarios = {
       rule: { type: 'interval', intervalDays: 3, amount: 1000, unit: 'mcg' },
       createdDaysAgo: 1,
     });
+  },
+  /** Doses at 23:30 and 00:15, with every earlier one taken. */
+  async 'night-shift'(services) {
+    const { dateTime } = readClock(services.clock);
+    const seeds = [
+      { name: 'Sertraline', rule: { amount: 50, times: ['23:30'] } },
+      { name: 'Levetiracetam', rule: { times: ['00:15', '12:15'] } },
+    ];
+    for (const seed of seeds) {
+      await seedMedication(services, {
+        ...seed,
+        createdDaysAgo: 5,
+        getOutcome: slot => (getSlotDateTime(slot) < dateTime ? 0 : null),
+      });
+    }
   },
   /** Added just now, after its 08:00 dose when the clock is later than that. */
   async 'just-added'(services) {

@@ -68,6 +68,7 @@ export const entries: CatalogEntry[] = [
     },
   },
   { name: 'today-last-night', params: { scenario: 'due-together', now: at('00:20') } },
+  { name: 'today-after-midnight', params: { scenario: 'night-shift', now: at('23:25') } },
   { name: 'today-all-done-as-needed', params: asNeeded },
   { name: 'today-nothing-due', params: { scenario: 'nothing-due', now: at('12:35') } },
   { name: 'today-question', params: { scenario: 'just-added', now: at('12:35') } },

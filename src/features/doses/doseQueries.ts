@@ -23,10 +23,13 @@ async function readNextDoseTime({ database, clock }: Services): Promise<LocalDat
 export async function readTodayDoses(services: Services, today: LocalDate) {
   const { database } = services;
   await assertDateIsStored(database, today);
-  const events = await readDoseEvents(database, { from: addDays(today, -1), to: today });
-  const hasPendingDose = events.some(event => event.status === 'pending');
+  const tomorrow = addDays(today, 1);
+  const events = await readDoseEvents(database, { from: addDays(today, -1), to: tomorrow });
+  const hasPendingDose = events.some(
+    event => event.status === 'pending' && event.scheduledAt < tomorrow,
+  );
   return {
-    /** Yesterday's and today's. */
+    /** From yesterday through tomorrow. */
     events,
     extraDoses: await readExtraDoses(database, { from: today, to: today }),
     dismissedEventIds: await readDismissedEventIds(database, today),

@@ -26,7 +26,7 @@ export function findUnloggedDose<Item extends Dose>(
   now: ClockReading,
 ): Item | undefined {
   return doses
-    .filter(dose => dose.medicationId === medicationId && isListedToday(dose, now))
-    .filter(dose => dose.status === 'missed' || canQuickLog(dose, now))
+    .filter(dose => dose.medicationId === medicationId)
+    .filter(dose => (dose.status === 'missed' ? isListedToday(dose, now) : canQuickLog(dose, now)))
     .pop();
 }

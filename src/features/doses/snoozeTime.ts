@@ -4,11 +4,11 @@ import { joinDateTime } from '../../shared/datetime/localDateTime';
 import { resolveDateTime, toLocalDateTime } from '../../shared/datetime/resolveInstant';
 import type { LocalDateTime, LocalTime } from '../../shared/datetime/types';
 import { type Dose, type DoseEvent, isConfirmed } from './doseEvent';
-import { isListedToday } from './todaySummary';
+import { isJustAfterMidnight, isListedToday } from './todaySummary';
 
 /** Only an unconfirmed dose that Today lists can be given an extra reminder. */
 export function canSnooze(dose: Dose, now: ClockReading): boolean {
-  return !isConfirmed(dose) && isListedToday(dose, now);
+  return !isConfirmed(dose) && (isListedToday(dose, now) || isJustAfterMidnight(dose, now));
 }
 
 /** The wall-clock time of the snooze, or null when there is none ahead. */

@@ -1,7 +1,8 @@
 import type { ClockReading } from '../../shared/datetime/clockReading';
 import { getDatePart } from '../../shared/datetime/localDateTime';
+import { resolveDateTime } from '../../shared/datetime/resolveInstant';
 import { compareByScheduledAt, type Dose } from './doseEvent';
-import { hasTimeArrived, isFromLastNight } from './doseStatus';
+import { hasTimeArrived, isFromLastNight, QUICK_LOG_LEAD_MS } from './doseStatus';
 
 export type TodaySummary<Item extends Dose> = {
   /** Yesterday's doses of the last six hours, in any status. They are not counted. */
@@ -9,6 +10,8 @@ export type TodaySummary<Item extends Dose> = {
   missed: Item[];
   /** Today's doses that are not missed. */
   schedule: Item[];
+  /** Tomorrow's doses of the next hour, in any status. They are not counted. */
+  afterMidnight: Item[];
   takenCount: number;
   /** Includes skipped and placebo doses. */
   scheduledCount: number;
@@ -16,12 +19,20 @@ export type TodaySummary<Item extends Dose> = {
   nextDoses: Item[];
 };
 
-/** Whether Today lists the dose, under Last night included. */
+/** A dose of tomorrow whose one-tap logging period has begun. */
+export function isJustAfterMidnight({ scheduledAt }: Dose, now: ClockReading): boolean {
+  return (
+    getDatePart(scheduledAt) > now.date &&
+    resolveDateTime(scheduledAt, now.timeZone) - now.instant <= QUICK_LOG_LEAD_MS
+  );
+}
+
+/** Whether the dose is one of today's or of last night's. */
 export function isListedToday(dose: Dose, now: ClockReading): boolean {
   return getDatePart(dose.scheduledAt) === now.date || isFromLastNight(dose, now);
 }
 
-/** `doses` holds yesterday's and today's doses; other dates are ignored. Lists are sorted by time. */
+/** `doses` holds the doses from yesterday through tomorrow. Lists are sorted by time. */
 export function summarizeToday<Item extends Dose>(
   doses: readonly Item[],
   now: ClockReading,
@@ -33,6 +44,7 @@ export function summarizeToday<Item extends Dose>(
     lastNight: sortedDoses.filter(dose => isFromLastNight(dose, now)),
     missed: todayDoses.filter(dose => dose.status === 'missed'),
     schedule: todayDoses.filter(dose => dose.status !== 'missed'),
+    afterMidnight: sortedDoses.filter(dose => isJustAfterMidnight(dose, now)),
     takenCount: todayDoses.filter(dose => dose.status === 'taken').length,
     scheduledCount: todayDoses.length,
     nextDoses: pendingDoses.filter(dose => dose.scheduledAt === pendingDoses[0]?.scheduledAt),

@@ -71,6 +71,30 @@ describe('Today', () => {
     expect(await readStatuses(app)).toEqual(['taken', 'pending']);
   });
 
+  it.each([
+    { secondTap: 'at the same position', pageY: 310, timeStamp: 200, expected: 'pending' },
+    { secondTap: 'one row lower', pageY: 366, timeStamp: 200, expected: 'taken' },
+    { secondTap: 'after the timeout', pageY: 300, timeStamp: DOUBLE_TAP_MS, expected: 'taken' },
+  ])(
+    'leaves another dose $expected after a tap $secondTap',
+    async ({ pageY, timeStamp, expected }) => {
+      const app = await renderApp({ scenario: 'due-together', now: '2027-06-10T08:05' });
+      const tapButton = (name: string, event: object) =>
+        app.perform(() => fireEvent.press(screen.getByRole('button', { name }), event));
+
+      await tapButton('Mark Ramipril at 08:00 as taken', {
+        nativeEvent: { pageX: 350, pageY: 300 },
+        timeStamp: 0,
+      });
+      await tapButton('Mark Metformin at 08:00 as taken', {
+        nativeEvent: { pageX: 350, pageY },
+        timeStamp,
+      });
+
+      expect((await readStatuses(app)).slice(0, 2)).toEqual([expected, 'taken']);
+    },
+  );
+
   it('marks the doses of one time as taken and keeps every row in position', async () => {
     const app = await renderApp({ scenario: 'due-together', now: '2027-06-10T08:05' });
     const expectedRows = listRowTimesAndNames();
@@ -108,6 +132,37 @@ describe('Today', () => {
     const app = await renderApp({ scenario: 'two-doses', now: '2027-06-10T12:00' });
     await app.run(archiveMedication(getSeedMedicationId('Metformin')));
     expect(listRowTimesAndNames()).toEqual(['08:00 Metformin']);
+  });
+});
+
+describe('a dose just after midnight', () => {
+  async function renderAt(time: string) {
+    const app = await renderApp({ scenario: 'empty', now: '2027-06-10T00:00' });
+    await app.addMedication({ rule: { times: ['00:15'] } });
+    await app.setLocalTime(`2027-06-10T${time}`);
+    return app;
+  }
+  const readTomorrowsStatus = async app => (await app.readEvents('2027-06-11'))[0].status;
+
+  it('is not listed more than an hour ahead', async () => {
+    await renderAt('23:14');
+    expect(screen.queryByText('After midnight')).toBeNull();
+  });
+
+  it('is logged with one tap before midnight, outside today’s ring', async () => {
+    const app = await renderAt('23:15');
+    await app.press('Mark Metformin at 00:15 as taken');
+    expect(await readTomorrowsStatus(app)).toBe('taken');
+    expect(screen.getByLabelText('0 of 1 dose taken')).toBeOnTheScreen();
+  });
+
+  it('is offered in place of an extra dose, and needs no confirmation', async () => {
+    const app = await renderAt('23:50');
+    await app.press('Log a dose');
+    await app.press('Log the 00:15 dose instead');
+    await app.advanceTimers(DOUBLE_TAP_MS);
+    await app.press('Taken');
+    expect(await readTomorrowsStatus(app)).toBe('taken');
   });
 });
 

@@ -4,18 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import type { Dose } from '../../features/doses/doseEvent';
 import { canQuickLog } from '../../features/doses/doseStatus';
+import { isJustAfterMidnight } from '../../features/doses/todaySummary';
 import { useFormatter } from '../../features/localization/useFormatter';
 import { getDatePart } from '../../shared/datetime/localDateTime';
 import { useNow } from '../../shared/store/clockSlice';
 import { Banner } from '../../shared/ui/Banner';
 
-/** Points out a dose that belongs to a later day or is more than an hour ahead. */
+/** Points out a dose that is more than an hour ahead, and says so when it is a later day's. */
 export function EarlyDoseNotice({ dose }: { dose: Dose }) {
   const { t } = useTranslation('doses');
   const formatter = useFormatter();
   const now = useNow();
   const scheduledDate = getDatePart(dose.scheduledAt);
 
+  if (isJustAfterMidnight(dose, now)) {
+    return null;
+  }
   if (scheduledDate > now.date) {
     const date = formatter.formatRelativeDate(scheduledDate, now.date, true);
     return <Banner tone="warning" icon={CalendarClock} message={t('sheet.laterDay', { date })} />;

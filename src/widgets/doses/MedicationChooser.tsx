@@ -6,8 +6,8 @@ import { getDefaultAmount } from '../../features/doses/extraDoseDefaults';
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { Medication } from '../../features/medications/medicationSchema';
 import { useNow } from '../../shared/store/clockSlice';
+import { waitForDoubleTapTimeout } from '../../shared/ui/doubleTap';
 import { OptionRow } from '../../shared/ui/OptionRow';
-import { waitForDoubleTapTimeout } from './waitForDoubleTapTimeout';
 
 type MedicationChooserProps = { medications: readonly Medication[]; onChoose(id: string): void };
 

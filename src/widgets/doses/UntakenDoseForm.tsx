@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { DoseEvent } from '../../features/doses/doseEvent';
 import { canSnooze } from '../../features/doses/snoozeTime';
 import { isChoiceInFuture, type TakenTimeChoice } from '../../features/doses/takenTimeChoice';
+import { isJustAfterMidnight } from '../../features/doses/todaySummary';
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { Medication } from '../../features/medications/medicationSchema';
 import { usePausedMedicationIds } from '../billing/usePausedMedicationIds';
@@ -29,7 +30,7 @@ export function UntakenDoseForm({ event, medication, actions }: UntakenDoseFormP
   const isPaused = usePausedMedicationIds().includes(medication.id);
   const [choice, setChoice] = useState<TakenTimeChoice>({ kind: 'now' });
   const [isConfirming, setIsConfirming] = useState(false);
-  const isLaterDay = getDatePart(event.scheduledAt) > now.date;
+  const isLaterDay = getDatePart(event.scheduledAt) > now.date && !isJustAfterMidnight(event, now);
   const takeDose = () => actions.take(choice.kind === 'now' ? undefined : choice.dateTime);
 
   return (

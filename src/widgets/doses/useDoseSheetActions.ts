@@ -18,15 +18,15 @@ export function useDoseSheetActions(event: DoseEvent, name: string, onDone: () =
   const { showUndoToast } = useDoseFeedback();
   const { save, hasFailed } = useSheetSave();
 
-  function commit(
+  function commitAction(
     change: AppThunk<string[]>,
     message: string,
-    { revert = restoreDoseStatus(event), actionLabel }: RevertOptions = {},
+    actionLabel?: string,
   ): Promise<void> {
     return save(change, changedIds => {
       onDone();
       if (changedIds.length > 0) {
-        showUndoToast(message, revert, actionLabel);
+        showUndoToast(message, restoreDoseStatus(event), actionLabel);
       }
     });
   }
@@ -35,21 +35,16 @@ export function useDoseSheetActions(event: DoseEvent, name: string, onDone: () =
     save,
     hasFailed,
     take: (takenAt?: LocalDateTime) =>
-      commit(takeDose(event.id, takenAt), t('toast.taken', { name })),
-    skip: () => commit(skipDose(event.id), t('toast.skipped', { name })),
+      commitAction(takeDose(event.id, takenAt), t('toast.taken', { name })),
+    skip: () => commitAction(skipDose(event.id), t('toast.skipped', { name })),
     undo: () =>
-      commit(undoDoses([event.id]), t('toast.undone', { name }), {
-        actionLabel: t('toast.putBack'),
-      }),
+      commitAction(undoDoses([event.id]), t('toast.undone', { name }), t('toast.putBack')),
     correctTime: (takenAt: LocalDateTime) =>
-      commit(
+      commitAction(
         correctTakenTime(event.id, takenAt),
         t('toast.timeCorrected', { time: formatter.formatRelativeDateTime(takenAt, today, true) }),
-        { revert: correctTakenTime(event.id, event.actionAt ?? takenAt) },
       ),
   };
 }
-
-type RevertOptions = { revert?: AppThunk<string[]>; actionLabel?: string };
 
 export type DoseSheetActions = ReturnType<typeof useDoseSheetActions>;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { confirmDoses, undoDoses } from '../../features/doses/doseThunks';
+import { isSecondTap, waitForDoubleTapTimeout } from '../../shared/ui/doubleTap';
 import { useDoseFeedback } from './useDoseFeedback';
-import { waitForDoubleTapTimeout } from './waitForDoubleTapTimeout';
 
 /** Returns a function that logs doses as taken now. `name` labels the toast of a single dose. */
 export function useQuickLog() {
@@ -10,6 +10,9 @@ export function useQuickLog() {
   const { saveChange, showUndoToast } = useDoseFeedback();
 
   return async function logDoses(eventIds: readonly string[], name?: string): Promise<void> {
+    if (isSecondTap()) {
+      return;
+    }
     // The wait keeps the control's press guard active, and delays the toast, whose Undo button
     // could otherwise appear under the second tap.
     const [changedIds] = await Promise.all([

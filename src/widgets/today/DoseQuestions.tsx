@@ -6,8 +6,12 @@ import { takeDose, undoDoses } from '../../features/doses/doseThunks';
 import { dismissDoseQuestion } from '../../features/doses/earlierDoseQuestions';
 import { getEarlier } from '../../shared/datetime/localDate';
 import { useNow } from '../../shared/store/clockSlice';
+import {
+  DOUBLE_TAP_TIMEOUT_MS,
+  isSecondTap,
+  waitForDoubleTapTimeout,
+} from '../../shared/ui/doubleTap';
 import { useDoseFeedback } from '../doses/useDoseFeedback';
-import { DOUBLE_TAP_TIMEOUT_MS, waitForDoubleTapTimeout } from '../doses/waitForDoubleTapTimeout';
 import { DoseQuestion } from './DoseQuestion';
 
 /**
@@ -43,6 +47,9 @@ export function DoseQuestions({ doses }: { doses: readonly DoseEvent[] }) {
   }
 
   const saveAnswer = async (isTaken: boolean, name: string) => {
+    if (isSecondTap()) {
+      return;
+    }
     const takenAt = getEarlier(dose.scheduledAt, now.dateTime);
     const [changedIds] = await Promise.all([
       isTaken ? saveChange(takeDose(dose.id, takenAt)) : saveChange(dismissDoseQuestion(dose)),

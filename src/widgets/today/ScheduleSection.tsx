@@ -9,6 +9,7 @@ import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Card } from '../../shared/ui/Card';
 import { Divider } from '../../shared/ui/Divider';
 import { Section } from '../../shared/ui/Section';
+import { useAddMedication } from '../billing/useAddMedication';
 import { DoseRow } from '../doses/DoseRow';
 import { DoseGroupRow } from './DoseGroupRow';
 
@@ -16,9 +17,13 @@ import { DoseGroupRow } from './DoseGroupRow';
 export function ScheduleSection({ doses }: { doses: readonly DoseEvent[] }) {
   const { t } = useTranslation('today');
   const isLargeText = useIsLargeText();
+  const addMedication = useAddMedication();
   const groups = groupDosesByTime(doses, useNow());
   return (
-    <Section title={t('sections.schedule')}>
+    <Section
+      title={t('sections.schedule')}
+      action={{ label: t('addMedication'), onPress: addMedication }}
+    >
       <Card>
         {groups.map(group => (
           <View key={group.scheduledAt}>

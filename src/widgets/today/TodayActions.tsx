@@ -9,8 +9,13 @@ import { spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { useAddMedication } from '../billing/useAddMedication';
 
+type TodayActionsProps = {
+  /** False when the schedule's header offers Add. */
+  hasAddButton: boolean;
+};
+
 /** They follow the lists, because a floating button would cover the column of check buttons. */
-export const TodayActions = memo(function TodayActionsView() {
+export const TodayActions = memo(function TodayActionsView({ hasAddButton }: TodayActionsProps) {
   const { t } = useTranslation('today');
   const navigation = useNavigation();
   const addMedication = useAddMedication();
@@ -23,7 +28,9 @@ export const TodayActions = memo(function TodayActionsView() {
         label={t('logDose')}
         onPress={() => navigation.navigate('ExtraDoseSheet')}
       />
-      <Button {...buttonProps} icon={Plus} label={t('addMedication')} onPress={addMedication} />
+      {hasAddButton && (
+        <Button {...buttonProps} icon={Plus} label={t('addMedication')} onPress={addMedication} />
+      )}
     </View>
   );
 });

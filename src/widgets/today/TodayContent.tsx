@@ -24,7 +24,7 @@ type TodayContentProps = { data: TodayDoses; summary: TodaySummary<DoseEvent> };
 
 export function TodayContent({ data, summary }: TodayContentProps) {
   const { extraDoses, dismissedEventIds } = data;
-  const { missed, lastNight, schedule } = summary;
+  const { missed, lastNight, schedule, afterMidnight } = summary;
   const { t } = useTranslation('today');
   const now = useNow();
   const medications = useMedications();
@@ -37,9 +37,14 @@ export function TodayContent({ data, summary }: TodayContentProps) {
     medications,
     now.timeZone,
   );
-  const hasRows = [missed, lastNight, schedule, asNeededMedications, extraDoses].some(
-    list => list.length > 0,
-  );
+  const hasRows = [
+    missed,
+    lastNight,
+    schedule,
+    afterMidnight,
+    asNeededMedications,
+    extraDoses,
+  ].some(list => list.length > 0);
   const isEmpty = !hasRows && activeMedications.length === 0;
 
   return (
@@ -48,6 +53,9 @@ export function TodayContent({ data, summary }: TodayContentProps) {
       {missed.length > 0 && <MissedSection doses={missed} />}
       {lastNight.length > 0 && <DoseSection title={t('sections.lastNight')} doses={lastNight} />}
       {schedule.length > 0 && <ScheduleSection doses={schedule} />}
+      {afterMidnight.length > 0 && (
+        <DoseSection title={t('sections.afterMidnight')} doses={afterMidnight} />
+      )}
       {asNeededMedications.length > 0 && (
         <Section title={t('sections.asNeeded')}>
           <Card>
@@ -71,7 +79,7 @@ export function TodayContent({ data, summary }: TodayContentProps) {
         <EmptyState illustration="calendar" isCompact title={t('nothingDue')} />
       )}
       {missed.length === 0 && <MissedReviewLink />}
-      {!isEmpty && <TodayActions />}
+      {!isEmpty && <TodayActions hasAddButton={schedule.length === 0} />}
     </>
   );
 }
