@@ -44,7 +44,7 @@ export function createFakeNotifier(options: FakeNotifierOptions): FakeNotifier {
   let deliveryDelayMs = 0;
   let state: FakeNotifierState = {
     permission,
-    restrictions: { exactAlarms: restriction, battery: restriction },
+    restrictions: { channel: restriction, exactAlarms: restriction, battery: restriction },
     triggers: [],
     wipedTriggerIds: [],
     displayed: [],
@@ -64,7 +64,7 @@ export function createFakeNotifier(options: FakeNotifierOptions): FakeNotifier {
     updateState({ displayed: state.displayed.filter(notification => !isRemoved(notification)) });
 
   function deliverNotification(source: NotificationContent, deliveredAt: number) {
-    if (state.permission !== 'granted') {
+    if (state.permission !== 'granted' || state.restrictions.channel === 'restricted') {
       return;
     }
     const notification = getContent(source);

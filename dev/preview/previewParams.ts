@@ -16,6 +16,7 @@ const previewParamsSchema = z
     motion: z.enum(['full', 'reduced']),
     platform: z.enum(['ios', 'android']),
     permission: z.enum(['granted', 'denied', 'undetermined']),
+    channel: restrictionSchema,
     exactAlarms: restrictionSchema,
     battery: restrictionSchema,
     plus: z.stringbool(),

@@ -10,6 +10,7 @@ const restrictedAndroid = {
   exactAlarms: 'restricted',
   battery: 'restricted',
 } as const;
+const blockedChannel = { ...twoDoses, platform: 'android', channel: 'restricted' } as const;
 
 async function openSettingsRow(page: Page, name: RegExp) {
   await page.getByRole('tab', { name: 'Settings' }).click();
@@ -38,6 +39,16 @@ export const entries: CatalogEntry[] = [
     params: { ...twoDoses, permission: 'denied' },
     prepare: openCheck,
   },
+  { name: 'reminder-check-channel', params: blockedChannel, prepare: openCheck },
+  {
+    name: 'reminder-check-test',
+    params: twoDoses,
+    async prepare(page) {
+      await openCheck(page);
+      await page.getByRole('button', { name: 'Send a test reminder' }).click();
+      await page.getByText(/^The test arrives/).waitFor();
+    },
+  },
   {
     name: 'reminder-check-failed',
     params: twoDoses,
@@ -49,6 +60,7 @@ export const entries: CatalogEntry[] = [
   { name: 'reminder-sound-free', params: twoDoses, prepare: openDefaultSound },
   { name: 'reminder-sound-plus', params: { scenario: 'typical' }, prepare: openDefaultSound },
   { name: 'reminder-banner-denied', params: { ...twoDoses, permission: 'denied' } },
+  { name: 'reminder-banner-channel', params: blockedChannel },
   { name: 'reminder-banner-inexact', params: restrictedAndroid },
   { name: 'reminder-banner-failed', params: twoDoses, prepare: failScheduling },
   {

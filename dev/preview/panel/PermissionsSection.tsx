@@ -34,6 +34,7 @@ export function PermissionsSection({ services: { appInfo, lifecycle, notifier } 
       />
       {appInfo.platform === 'android' && (
         <>
+          {renderRestriction('Channel', 'channel')}
           {renderRestriction('Exact alarms', 'exactAlarms')}
           {renderRestriction('Battery', 'battery')}
         </>

@@ -9,8 +9,12 @@ function applyNotifierParams({ notifier }: FakeServices, params: PreviewParams) 
     notifier.setPermission(params.permission);
   }
   const current = notifier.getState().restrictions;
-  const { exactAlarms = current.exactAlarms, battery = current.battery } = params;
-  notifier.setRestrictions({ exactAlarms, battery });
+  const {
+    channel = current.channel,
+    exactAlarms = current.exactAlarms,
+    battery = current.battery,
+  } = params;
+  notifier.setRestrictions({ channel, exactAlarms, battery });
 }
 
 function applyBillingParams({ billing }: FakeServices, params: PreviewParams) {

@@ -13,5 +13,7 @@ export type PlanInput = ReminderSources & {
   /** False after a cold start, when a listed trigger can have lost its alarm. */
   areAlarmsIntact: boolean;
   isAppActive: boolean;
+  hasPermission: boolean;
+  isTestRequested: boolean;
   formatter: Formatter;
 };

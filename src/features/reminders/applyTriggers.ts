@@ -2,12 +2,13 @@ import type { Notifier, Trigger } from '../../shared/services/Notifier';
 import type { Services } from '../../shared/services/Services';
 import { isConfirmed } from '../doses/doseEvent';
 import { isSameContent } from './buildDoseNotification';
+import { TOP_UP_ID_PREFIX } from './buildNotices';
 import type { PlanInput } from './PlanInput';
 
 export type ApplyResult = {
   /** Planned triggers that the OS does not hold. */
   missing: Trigger[];
-  /** False when `schedule` rejected a trigger, including one that is still listed. */
+  /** False when `schedule` was skipped or rejected a trigger, even one that is still listed. */
   isComplete: boolean;
 };
 
@@ -37,6 +38,7 @@ async function cancelSurplus(notifier: Notifier, surplus: Trigger[], { events }:
 /**
  * Cancels the surplus, then schedules the rest, nearest first. A rejected trigger does not stop the
  * others. A failed cancellation rejects, because scheduling could then exceed the OS limit.
+ * Without the permission it schedules nothing, and cancels only triggers that would now be wrong.
  */
 export async function applyTriggers(
   { notifier, logger, clock }: Services,
@@ -46,12 +48,19 @@ export async function applyTriggers(
   const plannedById = new Map(triggers.map(trigger => [trigger.id, trigger]));
   const surplus = input.pending.filter(trigger => {
     const planned = plannedById.get(trigger.id);
-    return !planned || !isSameTrigger(planned, trigger);
+    if (!planned) {
+      // Without a replacement, the earlier top-up notice still marks the end of the triggers.
+      return input.hasPermission || !trigger.id.startsWith(TOP_UP_ID_PREFIX);
+    }
+    return !isSameTrigger(planned, trigger);
   });
   const listedIds = new Set(
     input.pending.filter(trigger => !surplus.includes(trigger)).map(({ id }) => id),
   );
   await cancelSurplus(notifier, surplus, input);
+  if (!input.hasPermission) {
+    return { missing: triggers.filter(({ id }) => !listedIds.has(id)), isComplete: false };
+  }
 
   const result: ApplyResult = { missing: [], isComplete: true };
   for (const trigger of triggers) {

@@ -56,6 +56,7 @@ export function buildUnsavedNotice(source: NotificationContent): NotificationCon
   return { ...buildNotice(id, getNoticeText('unsaved'), source.sound), eventIds: source.eventIds };
 }
 
-export function buildTestNotice(sound: SoundId): NotificationContent {
-  return buildNotice(TEST_NOTICE_ID, getNoticeText('test'), sound);
+export function buildTestTrigger(fireAt: number, sound: SoundId): Trigger {
+  const notice = buildNotice(TEST_NOTICE_ID, getNoticeText('test'), sound);
+  return { ...notice, fireAt, followUpEventIds: [] };
 }

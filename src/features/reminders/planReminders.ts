@@ -7,6 +7,7 @@ import { buildTopUpTrigger } from './buildNotices';
 import { parseDoseNotificationId } from './notificationId';
 import type { PlanInput } from './PlanInput';
 import { planSupplyTriggers } from './planSupplyTriggers';
+import { planTestTriggers } from './planTestTriggers';
 import { projectReminderDoses } from './projectReminderDoses';
 import { type DosesById, findDoses, type OpenDose } from './reminderDose';
 import {
@@ -63,13 +64,14 @@ export function planReminders(input: PlanInput): ReminderPlan {
     openDoses,
     now,
   );
-  const storedDoses = openDoses.map(dose => ({
-    ...dose,
-    dueAt: ledger.dueAtOverrides[dose.id] ?? resolveDateTime(dose.scheduledAt, now.timeZone),
-  }));
+  const storedDoses = openDoses.map(dose => {
+    const localDueAt = resolveDateTime(dose.scheduledAt, now.timeZone);
+    return { ...dose, localDueAt, dueAt: ledger.dueAtOverrides[dose.id] ?? localDueAt };
+  });
   const doses = new Map(storedDoses.map(dose => [dose.id, dose]));
   const overdue = reviewOverdueTriggers(input, doses);
   const supply = planSupplyTriggers(input);
+  const reservedTriggers = [...overdue.kept, ...supply.triggers, ...planTestTriggers(input)];
 
   const { dosesByTime, firstOmittedDose, lastCoveredDose } = selectTriggerTimes(
     [
@@ -78,13 +80,12 @@ export function planReminders(input: PlanInput): ReminderPlan {
     ],
     {
       now: now.instant,
-      capacity: TRIGGER_BUDGET - overdue.kept.length - supply.triggers.length,
+      capacity: TRIGGER_BUDGET - reservedTriggers.length,
       deliveredTimes: ledger.deliveredTimes,
     },
   );
   const triggers = [
-    ...overdue.kept,
-    ...supply.triggers,
+    ...reservedTriggers,
     ...dosesByTime.map(([fireAt, dosesAtTime]) => buildDoseTrigger(fireAt, dosesAtTime, formatter)),
     ...(firstOmittedDose ? [buildTopUpTrigger(firstOmittedDose.dueAt, input.defaultSound)] : []),
   ];

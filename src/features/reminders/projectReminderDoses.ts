@@ -50,7 +50,7 @@ export function projectReminderDoses(
     return findOpenSlots([...slots, ...sharedSlots], events).map(slot => {
       const dose = toPendingDose(medication.id, slot);
       const dueAt = resolveDateTime(dose.scheduledAt, now.timeZone);
-      return { ...dose, id: null, medication, dueAt, snoozedUntil: null };
+      return { ...dose, id: null, medication, dueAt, localDueAt: dueAt, snoozedUntil: null };
     });
   });
 }

@@ -1,10 +1,11 @@
 import { readClock } from '../../shared/datetime/clockReading';
+import type { Trigger } from '../../shared/services/Notifier';
 import type { Services } from '../../shared/services/Services';
 import type { AppThunk } from '../../shared/store/thunk';
 import { getFormatter } from '../localization/formatter';
 import { planSupplyNotices } from '../supply/planSupplyNotices';
 import { applyTriggers } from './applyTriggers';
-import { buildPauseNotice } from './buildNotices';
+import { buildPauseNotice, TEST_NOTICE_ID } from './buildNotices';
 import { configureNotifier } from './configureNotifier';
 import { flushOutbox } from './flushOutbox';
 import { planDisplayedChanges } from './planDisplayedChanges';
@@ -17,7 +18,7 @@ import {
   storedLedger,
   toOutboxEntries,
 } from './reminderLedger';
-import { remindersUpdated, selectReminders } from './remindersSlice';
+import { remindersUpdated, selectReminders, selectTestStatus } from './remindersSlice';
 
 /** The clock is read after the OS's lists, so a trigger missing from them is never still ahead. */
 async function readSnapshot(
@@ -55,10 +56,10 @@ async function updateDisplayed({ notifier }: Services, input: PlanInput, plan: R
 }
 
 /** Announces newly paused medications once it can. Resolves the ids that have been announced. */
-async function announcePause({ notifier, logger }: Services, input: PlanInput, isAllowed: boolean) {
-  const { pausedMedicationIds, ledger, defaultSound } = input;
+async function announcePause({ notifier, logger }: Services, input: PlanInput) {
+  const { pausedMedicationIds, ledger, defaultSound, hasPermission } = input;
   const announcedIds = pausedMedicationIds.filter(id => ledger.pausedMedicationIds.includes(id));
-  if (!isAllowed || announcedIds.length === pausedMedicationIds.length) {
+  if (!hasPermission || announcedIds.length === pausedMedicationIds.length) {
     return announcedIds;
   }
   try {
@@ -70,8 +71,28 @@ async function announcePause({ notifier, logger }: Services, input: PlanInput, i
   }
 }
 
+/** Displays the notices that are due, and resolves the ledger that records the whole refresh. */
+async function completeLedger(
+  services: Services,
+  input: PlanInput,
+  { ledger, triggers, doses }: ReminderPlan,
+  missing: readonly Trigger[],
+): Promise<ReminderLedger> {
+  // A rejected trigger is displayed when its time comes. A skipped one is never announced.
+  const announced = triggers.filter(trigger => input.hasPermission || !missing.includes(trigger));
+  const outbox = input.hasPermission ? [...ledger.outbox, ...missing.flatMap(toOutboxEntries)] : [];
+  const missingIds = missing.map(({ id }) => id);
+  return {
+    ...ledger,
+    scheduledTimes: listDoseTriggerTimes(announced),
+    outbox: await flushOutbox(services, outbox, doses),
+    pausedMedicationIds: await announcePause(services, input),
+    supplyNotices: ledger.supplyNotices.filter(({ id }) => !missingIds.includes(id)),
+  };
+}
+
 /** Resolves the ledger when it differs from the stored copy. */
-function synchronizeNotifier(): AppThunk<ReminderLedger | null> {
+function synchronizeNotifier(isTestRequested: boolean): AppThunk<ReminderLedger | null> {
   return async (dispatch, getState, services) => {
     const { notifier, lifecycle, locale, logger, clock } = services;
     const permission = await notifier.permission();
@@ -87,6 +108,8 @@ function synchronizeNotifier(): AppThunk<ReminderLedger | null> {
       ...snapshot,
       areAlarmsIntact: state.alarmConditions === alarmConditions,
       isAppActive: lifecycle.getState() === 'active',
+      hasPermission: permission === 'granted',
+      isTestRequested,
       formatter: getFormatter(locale),
     };
     const plan = planReminders(input);
@@ -95,21 +118,16 @@ function synchronizeNotifier(): AppThunk<ReminderLedger | null> {
       logger.logError('update displayed notifications', error),
     );
     const { missing, isComplete } = await applyTriggers(services, plan.triggers, input);
-    const outbox = [...plan.ledger.outbox, ...missing.flatMap(toOutboxEntries)];
-    const missingIds = missing.map(({ id }) => id);
-    const ledger: ReminderLedger = {
-      ...plan.ledger,
-      scheduledTimes: listDoseTriggerTimes(plan.triggers),
-      outbox: await flushOutbox(services, outbox, plan.doses),
-      pausedMedicationIds: await announcePause(services, input, permission === 'granted'),
-      supplyNotices: plan.ledger.supplyNotices.filter(({ id }) => !missingIds.includes(id)),
-    };
+    const ledger = await completeLedger(services, input, plan, missing);
+    const isTestMissing = missing.some(({ id }) => id === TEST_NOTICE_ID);
     dispatch(
       remindersUpdated({
         ledger,
         alarmConditions: isComplete || input.areAlarmsIntact ? alarmConditions : null,
         scheduledThrough: plan.scheduledThrough,
-        hasSchedulingFailed: missing.some(({ fireAt }) => fireAt > clock.getNow()),
+        hasSchedulingFailed:
+          input.hasPermission && missing.some(({ fireAt }) => fireAt > clock.getNow()),
+        ...(isTestRequested && { testStatus: isTestMissing ? 'failed' : 'scheduled' }),
       }),
     );
     return JSON.stringify(ledger) === JSON.stringify(persistedLedger) ? null : ledger;
@@ -118,9 +136,15 @@ function synchronizeNotifier(): AppThunk<ReminderLedger | null> {
 
 /** Brings the OS's pending and displayed notifications in line with the database and the clock. */
 export function refreshReminders(): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    const changedLedger = await dispatch(synchronizeNotifier()).catch(error => {
-      dispatch(remindersUpdated({ hasSchedulingFailed: true }));
+  return async (dispatch, getState, { database }) => {
+    const isTestRequested = selectTestStatus(getState()) === 'requested';
+    const changedLedger = await dispatch(synchronizeNotifier(isTestRequested)).catch(error => {
+      dispatch(
+        remindersUpdated({
+          hasSchedulingFailed: true,
+          ...(isTestRequested && { testStatus: 'failed' }),
+        }),
+      );
       throw error;
     });
     if (changedLedger) {

@@ -16,6 +16,8 @@ export type ReminderDose = Dose & {
   medication: Medication;
   /** The instant of the first reminder, from which follow-ups are counted. */
   dueAt: number;
+  /** The dose's time in the current zone. It differs from `dueAt` after a zone change. */
+  localDueAt: number;
   snoozedUntil: number | null;
 };
 

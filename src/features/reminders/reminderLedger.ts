@@ -83,8 +83,8 @@ export function recordDeliveries(
 }
 
 /**
- * Moves the ledger to the current zone. A dose whose trigger has come due keeps that instant, so it
- * does not fire again. A dose that moved from the future into the past goes to the outbox.
+ * Moves the ledger to the current zone. A dose whose trigger has come due keeps that instant, so its
+ * first reminder does not fire again. A dose that moved from the future into the past goes to the outbox.
  */
 export function recordZoneChange(
   ledger: ReminderLedger,

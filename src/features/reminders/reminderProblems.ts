@@ -1,10 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { DeliveryRestrictions } from '../../shared/services/Notifier';
 import { type AppThunk, dataChanged } from '../../shared/store/thunk';
 import { requestNotificationPermission } from './reminderThunks';
 import { selectDeliveryAccess, selectHasSchedulingFailed } from './remindersSlice';
 
-export type ReminderProblem = 'denied' | 'undetermined' | 'exactAlarms' | 'battery' | 'scheduling';
+export type ReminderProblem = 'denied' | 'undetermined' | 'scheduling' | keyof DeliveryRestrictions;
+
+const RESTRICTIONS = ['channel', 'exactAlarms', 'battery'] as const;
 
 /** What can keep reminders from arriving on time, the most serious first. */
 export const selectReminderProblems = createSelector(
@@ -16,13 +19,7 @@ export const selectReminderProblems = createSelector(
     } else if (hasSchedulingFailed) {
       problems.push('scheduling');
     }
-    if (access?.exactAlarms === 'restricted') {
-      problems.push('exactAlarms');
-    }
-    if (access?.battery === 'restricted') {
-      problems.push('battery');
-    }
-    return problems;
+    return [...problems, ...RESTRICTIONS.filter(name => access?.[name] === 'restricted')];
   },
 );
 

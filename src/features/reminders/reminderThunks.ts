@@ -1,8 +1,6 @@
-import { readSettings } from '../../shared/database/settingsRepository';
 import type { NotificationPermission } from '../../shared/services/Notifier';
 import { type AppThunk, dataChanged } from '../../shared/store/thunk';
-import { buildTestNotice } from './buildNotices';
-import { configureNotifier } from './configureNotifier';
+import { remindersUpdated } from './remindersSlice';
 
 /** Shows the OS prompt, then starts a refresh. It never rejects: a failure is `undetermined`. */
 export function requestNotificationPermission(): AppThunk<NotificationPermission> {
@@ -18,10 +16,10 @@ export function requestNotificationPermission(): AppThunk<NotificationPermission
   };
 }
 
-export function sendTestReminder(): AppThunk {
-  return async (dispatch, _getState, { notifier, database }) => {
-    const { defaultSound } = await readSettings(database);
-    await dispatch(configureNotifier());
-    await notifier.display(buildTestNotice(defaultSound));
+/** The refresh schedules the test, and reports the outcome in `testStatus`. */
+export function requestTestReminder(): AppThunk {
+  return async dispatch => {
+    dispatch(remindersUpdated({ testStatus: 'requested' }));
+    dispatch(dataChanged());
   };
 }

@@ -31,6 +31,8 @@ type RemindersState = {
   ledger: ReminderLedger | null;
   scheduledThrough: LocalDateTime | null;
   hasSchedulingFailed: boolean;
+  /** A refresh settles a `requested` test reminder. */
+  testStatus: 'requested' | 'scheduled' | 'failed' | null;
   actionResult: ActionResult | null;
 };
 
@@ -47,6 +49,7 @@ const initialState: RemindersState = {
   ledger: null,
   scheduledThrough: null,
   hasSchedulingFailed: false,
+  testStatus: null,
   actionResult: null,
 };
 
@@ -64,6 +67,7 @@ const remindersSlice = createSlice({
     selectDeliveryAccess: state => state.access,
     selectScheduledThrough: state => state.scheduledThrough,
     selectHasSchedulingFailed: state => state.hasSchedulingFailed,
+    selectTestStatus: state => state.testStatus,
     selectActionResult: state => state.actionResult,
   },
 }).injectInto(rootReducer);
@@ -74,5 +78,6 @@ export const {
   selectDeliveryAccess,
   selectScheduledThrough,
   selectHasSchedulingFailed,
+  selectTestStatus,
   selectActionResult,
 } = remindersSlice.selectors;

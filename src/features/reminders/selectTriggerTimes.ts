@@ -19,9 +19,11 @@ export type TriggerSelection = {
 const sortTimes = (times: Iterable<number>) => [...times].sort((first, second) => first - second);
 
 /** The instants of a dose's follow-ups and of its snooze, each at the start of a minute. */
-function listFollowUpTimes({ dueAt, snoozedUntil, medication }: ReminderDose): number[] {
+function listFollowUpTimes(dose: ReminderDose): number[] {
+  const { dueAt, localDueAt, snoozedUntil, medication } = dose;
   const { repeatMinutes, repeatMax } = medication.schedule;
-  const times: number[] = [];
+  // After travel west, Today shows an announced dose as upcoming again, so it gets one check then.
+  const times = localDueAt > dueAt ? [localDueAt] : [];
   for (let count = 1; repeatMinutes !== null && count <= repeatMax; count++) {
     times.push(dueAt + count * repeatMinutes * MS_PER_MINUTE);
   }

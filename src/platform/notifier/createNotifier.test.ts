@@ -51,6 +51,7 @@ function installNativeModule() {
     setNotificationCategories: jest.fn(async () => {}),
     openNotificationSettings: jest.fn(async () => {}),
     getInitialNotification: async () => null,
+    isBatteryOptimizationEnabled: async () => false,
     getChannels: async () => blockedChannelIds.map(id => ({ id, blocked: true })),
     getNotificationSettings: async () => settings,
     requestPermission: async () => settings,
@@ -197,11 +198,18 @@ describe('permission', () => {
     expect(await notifier.requestPermission()).toBe('denied');
   });
 
-  testOn('android')('is denied when a trigger uses a blocked channel', async () => {
+  testOn('android')('stays granted when a blocked channel restricts a trigger', async () => {
     blockedChannelIds = [(await scheduleTrigger()).notification.android.channelId];
 
-    expect(await notifier.permission()).toBe('denied');
-    await notifier.openSystemSettings('notifications');
+    expect(await notifier.permission()).toBe('granted');
+    expect((await notifier.getRestrictions()).channel).toBe('restricted');
+  });
+
+  testOn('android')('opens the settings of the blocked channel', async () => {
+    blockedChannelIds = [(await scheduleTrigger()).notification.android.channelId];
+
+    await notifier.openSystemSettings('channel');
+
     expect(native.openNotificationSettings).toHaveBeenCalledWith(blockedChannelIds[0]);
   });
 
@@ -209,7 +217,7 @@ describe('permission', () => {
     await scheduleTrigger();
     blockedChannelIds = ['reminders-chime-v1'];
 
-    expect(await notifier.permission()).toBe('granted');
+    expect((await notifier.getRestrictions()).channel).toBe('allowed');
   });
 });
 

@@ -32,7 +32,6 @@ async function isAndroidRequestOutstanding(flags: FlagStorage): Promise<boolean>
   );
 }
 
-/** A blocked channel discards its reminders, so it counts as `denied`. */
 export async function getPermission(flags: FlagStorage): Promise<NotificationPermission> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
   switch (authorizationStatus) {
@@ -41,7 +40,7 @@ export async function getPermission(flags: FlagStorage): Promise<NotificationPer
     case AuthorizationStatus.DENIED:
       return (await isAndroidRequestOutstanding(flags)) ? 'undetermined' : 'denied';
     default:
-      return (await findBlockedChannelId()) ? 'denied' : 'granted';
+      return 'granted';
   }
 }
 
@@ -58,9 +57,10 @@ export async function canScheduleExactAlarms(): Promise<boolean> {
 
 export async function getRestrictions(): Promise<DeliveryRestrictions> {
   if (Platform.OS === 'ios') {
-    return { exactAlarms: 'unsupported', battery: 'unsupported' };
+    return { channel: 'unsupported', exactAlarms: 'unsupported', battery: 'unsupported' };
   }
   return {
+    channel: (await findBlockedChannelId()) ? 'restricted' : 'allowed',
     exactAlarms: (await canScheduleExactAlarms()) ? 'allowed' : 'restricted',
     battery: (await notifee.isBatteryOptimizationEnabled()) ? 'restricted' : 'allowed',
   };
@@ -73,6 +73,8 @@ export async function openSystemSettings(page: SystemSettingsPage): Promise<void
   }
   switch (page) {
     case 'notifications':
+      return notifee.openNotificationSettings();
+    case 'channel':
       return notifee.openNotificationSettings(await findBlockedChannelId());
     case 'exactAlarms':
       return notifee.openAlarmPermissionSettings();

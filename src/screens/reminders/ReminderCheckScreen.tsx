@@ -1,4 +1,3 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,36 +5,19 @@ import { useSelector } from 'react-redux';
 
 import { selectReminderProblems } from '../../features/reminders/reminderProblems';
 import { selectDeliveryAccess } from '../../features/reminders/remindersSlice';
-import { sendTestReminder } from '../../features/reminders/reminderThunks';
-import { useServices } from '../../shared/services/ServicesContext';
-import { useAppDispatch } from '../../shared/store/thunk';
 import { spacing } from '../../shared/theme/metrics';
 import { Banner } from '../../shared/ui/Banner';
-import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Gutter } from '../../shared/ui/Gutter';
 import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { SkeletonList } from '../../shared/ui/SkeletonList';
-import { useToast } from '../../shared/ui/toast/useToast';
 import { ReminderChecklist } from '../../widgets/reminders/ReminderChecklist';
+import { TestReminderButton } from '../../widgets/reminders/TestReminderButton';
 
 export function ReminderCheckScreen() {
   const { t } = useTranslation('reminders');
-  const dispatch = useAppDispatch();
-  const { logger } = useServices();
-  const { showToast } = useToast();
   const access = useSelector(selectDeliveryAccess);
   const problemCount = useSelector(selectReminderProblems).length;
-
-  async function sendTest() {
-    try {
-      await dispatch(sendTestReminder());
-      showToast({ message: t('check.testSent'), tone: 'success' });
-    } catch (error) {
-      logger.logError('send test reminder', error);
-      showToast({ message: t('check.testFailed'), tone: 'error' });
-    }
-  }
 
   if (!access && problemCount === 0) {
     return (
@@ -59,13 +41,7 @@ export function ReminderCheckScreen() {
       />
       <ReminderChecklist />
       <Gutter>
-        <Button
-          label={t('check.sendTest')}
-          icon={BellRing}
-          variant={problemCount > 0 ? 'secondary' : 'gradient'}
-          isDisabled={access?.permission !== 'granted'}
-          onPress={sendTest}
-        />
+        <TestReminderButton isPrimary={problemCount === 0} />
         <Banner icon={Moon} title={t('check.deliveryTitle')} message={t('check.deliveryMessage')} />
       </Gutter>
     </StackScreen>

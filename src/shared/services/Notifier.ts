@@ -35,9 +35,14 @@ export type NotificationEvent =
 /** `unsupported` means that the platform has no such restriction. */
 export type RestrictionStatus = 'allowed' | 'restricted' | 'unsupported';
 
-export type DeliveryRestrictions = { exactAlarms: RestrictionStatus; battery: RestrictionStatus };
+export type DeliveryRestrictions = {
+  /** Restricted when the user turned off an Android channel that a pending trigger uses. */
+  channel: RestrictionStatus;
+  exactAlarms: RestrictionStatus;
+  battery: RestrictionStatus;
+};
 
-export type SystemSettingsPage = 'notifications' | 'exactAlarms' | 'battery';
+export type SystemSettingsPage = 'notifications' | keyof DeliveryRestrictions;
 
 /** The localized names that the OS shows for channels and action buttons. */
 export type NotifierLabels = {

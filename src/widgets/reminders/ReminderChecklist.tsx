@@ -45,6 +45,9 @@ export function ReminderChecklist() {
             problem={findProblem('denied', 'undetermined')}
           />
         )}
+        {findProblem('channel') && (
+          <CheckRow title={t('check.channel')} status={t('check.channelOff')} problem="channel" />
+        )}
         {access && access.exactAlarms !== 'unsupported' && (
           <CheckRow
             title={t('check.exactAlarms')}
