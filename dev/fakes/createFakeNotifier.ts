@@ -82,8 +82,10 @@ export function createFakeNotifier(options: FakeNotifierOptions): FakeNotifier {
       ({ id, fireAt }) =>
         fireAt + deliveryDelayMs <= clock.getNow() && !state.wipedTriggerIds.includes(id),
     );
-    removeTriggers(trigger => dueTriggers.includes(trigger));
-    dueTriggers.forEach(trigger => deliverNotification(trigger, trigger.fireAt + deliveryDelayMs));
+    for (const trigger of dueTriggers) {
+      removeTriggers(({ id }) => id === trigger.id);
+      deliverNotification(trigger, trigger.fireAt + deliveryDelayMs);
+    }
   }
 
   function takeDisplayed(notificationId: string): NotificationContent {
@@ -191,6 +193,7 @@ export function createFakeNotifier(options: FakeNotifierOptions): FakeNotifier {
       deliveryDelayMs = minuteCount * 60_000;
       deliverDueTriggers();
     },
+    deliverDueTriggers,
     wipeAlarms: () => updateState({ wipedTriggerIds: state.triggers.map(({ id }) => id) }),
     press: async notificationId =>
       eventQueue.emitEvent({ type: 'pressed', notification: takeDisplayed(notificationId) }),

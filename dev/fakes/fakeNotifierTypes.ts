@@ -45,6 +45,8 @@ export type FakeNotifier = Notifier &
     setRestrictions(restrictions: Partial<DeliveryRestrictions>): void;
     /** Delivers each trigger `minuteCount` minutes late, as an inexact alarm can be. */
     setDeliveryDelayMinutes(minuteCount: number): void;
+    /** Runs on each clock change. A running clock needs it between two minutes as well. */
+    deliverDueTriggers(): void;
     /** Simulates a force-stop: triggers stay listed, but fire only once scheduled again. */
     wipeAlarms(): void;
     /** Taps a displayed notification. With no subscriber, the next one receives the event. */

@@ -14,6 +14,8 @@ import { createBrowserSoundPlayer } from './createBrowserSoundPlayer';
 import { createPreviewClock } from './createPreviewClock';
 import { createPreviewDisplay } from './createPreviewDisplay';
 
+const DELIVERY_INTERVAL_MS = 1000;
+
 export function createPreviewServices(params: PreviewParams): FakeServices {
   const { scenario, platform, locale = navigator.language } = params;
   const createStore = (namespace: string) => (scenario ? new Map() : createLocalStore(namespace));
@@ -32,5 +34,6 @@ export function createPreviewServices(params: PreviewParams): FakeServices {
     soundPlayer: createBrowserSoundPlayer(),
     syncApi: createHttpSyncApi({ WebSocket }),
   });
+  setInterval(services.notifier.deliverDueTriggers, DELIVERY_INTERVAL_MS);
   return { ...services, appInfo: { ...services.appInfo, defaultSyncUrl: location.origin } };
 }
