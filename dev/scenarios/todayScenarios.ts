@@ -1,8 +1,17 @@
 import { upsertExtraDoses } from '../../src/features/doses/extraDoseRepository';
 import { getSlotDateTime } from '../../src/features/schedules/revisionTimeline';
+import type { CycleSpec } from '../../src/features/schedules/scheduleSchema';
 import { readClock } from '../../src/shared/datetime/clockReading';
 import { addMinutes } from '../../src/shared/datetime/localDateTime';
 import { getSeedMedicationId, type Scenario, seedMedication, seedPlus } from './seedMedication';
+
+const buildCycleRule = (pauseKind: CycleSpec['pauseKind']) => ({
+  type: 'cycle' as const,
+  cycle: { activeDays: 21, pauseDays: 7, pauseKind },
+  amount: 1,
+  unit: 'tablet',
+  times: ['21:00'],
+});
 
 /** A daily medication and two as-needed ones, of which one was taken three hours ago. */
 const seedAsNeeded: Scenario = async services => {
@@ -71,13 +80,7 @@ const seedPlanChanges: Scenario = async services => {
   });
   await seedMedication(services, {
     name: 'Drospirenone',
-    rule: {
-      type: 'cycle',
-      cycle: { activeDays: 21, pauseDays: 7, pauseKind: 'placebo' },
-      amount: 1,
-      unit: 'tablet',
-      times: ['21:00'],
-    },
+    rule: buildCycleRule('placebo'),
     createdDaysAgo: 22,
     getOutcome,
   });
@@ -99,6 +102,16 @@ export const todayScenarios = {
       name: 'Vitamin B12',
       rule: { type: 'interval', intervalDays: 3, amount: 1000, unit: 'mcg' },
       createdDaysAgo: 1,
+    });
+  },
+  /** The fourth day of a 21/7 cycle's break. */
+  async 'cycle-break'(services) {
+    await seedPlus(services);
+    await seedMedication(services, {
+      name: 'Drospirenone',
+      rule: buildCycleRule('pause'),
+      createdDaysAgo: 24,
+      getOutcome: () => 2,
     });
   },
   /** Doses at 23:30 and 00:15, with every earlier one taken. */

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { CatalogEntry } from '../support/catalog';
-import { pickDateTime } from '../support/preview';
+import { pickDateTime, setLocalTime } from '../support/preview';
 
 const at = (time: string) => `2027-06-10T${time}`;
 
@@ -71,6 +71,7 @@ export const entries: CatalogEntry[] = [
   { name: 'today-after-midnight', params: { scenario: 'night-shift', now: at('23:25') } },
   { name: 'today-all-done-as-needed', params: asNeeded },
   { name: 'today-nothing-due', params: { scenario: 'nothing-due', now: at('12:35') } },
+  { name: 'today-cycle-break', params: { scenario: 'cycle-break' } },
   { name: 'today-question', params: { scenario: 'just-added', now: at('12:35') } },
   { name: 'today-plan-changes', params: { scenario: 'plan-changes' } },
   { name: 'today-paused', params: { ...typical, scenario: 'lapsed' } },
@@ -100,6 +101,14 @@ export const entries: CatalogEntry[] = [
     name: 'dose-sheet-taken',
     params: typical,
     prepare: page => pressButton(page, /^08:00, Metformin/),
+  },
+  {
+    name: 'dose-sheet-last-night',
+    params: { scenario: 'night-shift', now: at('23:00') },
+    async prepare(page) {
+      await setLocalTime(page, '2027-06-11T00:05');
+      await pressButton(page, /^23:30, Sertraline.*Upcoming/);
+    },
   },
   { name: 'dose-sheet-snoozed', params: typical, prepare: setSnooze },
   { name: 'dose-sheet-later-day', params: typical, prepare: page => requestDoseSheet(page, 1) },

@@ -8,7 +8,6 @@ import { useMedications } from '../../features/medications/medicationsSlice';
 import { getRuleAt } from '../../features/schedules/getRuleAt';
 import { useNow } from '../../shared/store/clockSlice';
 import { Card } from '../../shared/ui/Card';
-import { EmptyState } from '../../shared/ui/EmptyState';
 import { Section } from '../../shared/ui/Section';
 import { ExtraDoseRow } from '../doses/ExtraDoseRow';
 import { AsNeededRow } from './AsNeededRow';
@@ -16,6 +15,7 @@ import { DoseQuestions } from './DoseQuestions';
 import { DoseSection } from './DoseSection';
 import { MissedReviewLink } from './MissedReviewLink';
 import { MissedSection } from './MissedSection';
+import { NothingDueState } from './NothingDueState';
 import { ScheduleSection } from './ScheduleSection';
 import { TodayActions } from './TodayActions';
 import { TodayEmptyState } from './TodayEmptyState';
@@ -75,9 +75,7 @@ export function TodayContent({ data, summary }: TodayContentProps) {
         </Section>
       )}
       {isEmpty && <TodayEmptyState hasArchivedMedications={medications.length > 0} />}
-      {!isEmpty && !hasRows && (
-        <EmptyState illustration="calendar" isCompact title={t('nothingDue')} />
-      )}
+      {!isEmpty && !hasRows && <NothingDueState medications={activeMedications} />}
       {missed.length === 0 && <MissedReviewLink />}
       {!isEmpty && <TodayActions hasAddButton={schedule.length === 0} />}
     </>
