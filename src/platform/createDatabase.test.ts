@@ -66,6 +66,10 @@ test('binds parameters and returns rows', async () => {
   ]);
 });
 
+test('keeps temporary tables and journals in memory', async () => {
+  expect(await database.query('PRAGMA temp_store')).toEqual([{ temp_store: 2 }]);
+});
+
 test('excludes the database directory from iOS backups', async () => {
   await database.query('SELECT 1');
 

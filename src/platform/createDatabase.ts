@@ -11,6 +11,8 @@ const PRAGMAS = [
   'PRAGMA foreign_keys = ON',
   'PRAGMA journal_mode = WAL',
   'PRAGMA synchronous = FULL',
+  // Android has no temporary directory that SQLite finds, so a large sort or write could fail.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 async function openConnection(): Promise<NitroSQLiteConnection> {
