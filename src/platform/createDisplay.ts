@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Appearance, AppState, Dimensions } from 'react-native';
+import { AccessibilityInfo, Appearance, Dimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import type { Display, DisplaySettings } from '../shared/services/Display';
@@ -26,8 +26,6 @@ export function createDisplay(logger: Logger): Display {
 
   Appearance.addChangeListener(() => updateSettings());
   Dimensions.addEventListener('change', () => updateSettings());
-  // A process that started headless can miss changes made before its first activity.
-  AppState.addEventListener('change', () => updateSettings());
   AccessibilityInfo.addEventListener('reduceMotionChanged', updateSettings);
   AccessibilityInfo.isReduceMotionEnabled().then(updateSettings, error =>
     logger.logError('readReducedMotion', error),
