@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderControl } from '../../../dev/testing/renderControl';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -28,4 +30,24 @@ it('is not rendered while content is hidden', () => {
 
   setContentVisible(true);
   expect(screen.getByText('Delete Metformin?')).toBeOnTheScreen();
+});
+
+it('cancels when another route opens above its own', () => {
+  const Stack = createNativeStackNavigator();
+  const navigation = createNavigationContainerRef();
+  const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  renderControl(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator>
+        <Stack.Screen name="Detail">
+          {() => <ConfirmDialog isVisible title="Delete?" confirmLabel="Delete" {...handlers} />}
+        </Stack.Screen>
+        <Stack.Screen name="DoseSheet">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+
+  act(() => navigation.navigate('DoseSheet'));
+
+  expect(handlers.onCancel).toHaveBeenCalledTimes(1);
 });

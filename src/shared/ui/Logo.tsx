@@ -13,24 +13,9 @@ export function Logo({ size = 24, tone = 'onGradient' }: LogoProps) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 120 120" fill="none">
-        <Path
-          d={logoPaths.track}
-          stroke={color}
-          strokeOpacity={0.35}
-          strokeWidth={11}
-        />
-        <Path
-          d={logoPaths.arc}
-          stroke={color}
-          strokeWidth={11}
-          strokeLinecap="round"
-        />
-        <Path
-          d={logoPaths.capsule}
-          fill={color}
-          fillRule="evenodd"
-          transform="rotate(-45 60 60)"
-        />
+        <Path d={logoPaths.track} stroke={color} strokeOpacity={0.35} strokeWidth={11} />
+        <Path d={logoPaths.arc} stroke={color} strokeWidth={11} strokeLinecap="round" />
+        <Path d={logoPaths.capsule} fill={color} fillRule="evenodd" transform="rotate(-45 60 60)" />
       </Svg>
     </View>
   );
