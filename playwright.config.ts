@@ -9,7 +9,8 @@ const VITE_OPTIONS = '--config dev/vite.config.mjs --logLevel warn';
 export default defineConfig({
   testDir: 'e2e',
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  workers: '75%',
+  fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
@@ -22,7 +23,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e/flows' },
+    // The sync flows share one server port.
+    { name: 'flows', testDir: 'e2e/flows', workers: 1 },
     { name: 'accessibility', testMatch: 'accessibility.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
   ],

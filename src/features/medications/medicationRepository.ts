@@ -3,6 +3,7 @@ import { fromJsonColumn, toJsonColumn } from '../../shared/database/jsonColumn';
 import { enqueueRecords } from '../../shared/database/syncQueue';
 import { upsertRows } from '../../shared/database/upsertRows';
 import type { SqlExecutor, SqlValue } from '../../shared/services/Database';
+import { findArchivingRevision } from '../schedules/revisionTimeline';
 import { readAllRevisions, readMedicationRevisions } from '../schedules/scheduleRepository';
 import type { ScheduleRevision } from '../schedules/scheduleSchema';
 import type { Medication, MedicationRecord, SupplySettings } from './medicationSchema';
@@ -49,7 +50,7 @@ function attachRevisions(records: StoredMedication[], allRevisions: ScheduleRevi
     if (!schedule) {
       return [];
     }
-    const archivedAt = schedule.suspended ? schedule.createdAt : null;
+    const archivedAt = findArchivingRevision(revisions)?.createdAt ?? null;
     return [{ ...record, revisions, schedule, active: !schedule.suspended, archivedAt }];
   });
 }

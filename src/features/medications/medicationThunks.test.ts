@@ -2,7 +2,7 @@ import { getSeedMedicationId } from '../../../dev/scenarios/seedMedication';
 import { createTestApp } from '../../../dev/testing/createTestApp';
 import { buildMedicationInput } from '../../../dev/testing/medicationInputs';
 import { takeDose } from '../doses/doseThunks';
-import { countLoggedEvents } from './medicationRepository';
+import { countLoggedEvents, readMedication } from './medicationRepository';
 import { archiveMedication, deleteMedication, unarchiveMedication } from './medicationThunks';
 import { updateMedication } from './saveMedication';
 
@@ -51,6 +51,15 @@ test('unarchiving keeps the start of a change that lies ahead', async () => {
     '2027-06-10T08:00',
     '2027-06-11T20:00',
   ]);
+});
+
+test('an edit made while archived keeps archivedAt', async () => {
+  const app = await createTestApp({ scenario: 'two-doses' });
+  const archivedAt = app.services.clock.getNow();
+  await app.run(archiveMedication(METFORMIN_ID));
+  await app.setLocalTime('2027-06-13T12:00');
+  await app.run(updateMedication(METFORMIN_ID, buildMedicationInput({ rule: { amount: 850 } })));
+  expect(await readMedication(app.services.database, METFORMIN_ID)).toMatchObject({ archivedAt });
 });
 
 test('unarchiving counts against the free limit', async () => {

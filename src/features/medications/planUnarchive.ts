@@ -5,6 +5,7 @@ import { toLocalDateTime } from '../../shared/datetime/resolveInstant';
 import type { LocalDateTime } from '../../shared/datetime/types';
 import { getDoseStatus } from '../doses/doseStatus';
 import {
+  findArchivingRevision,
   findGoverningRevision,
   findNextSlots,
   generateRevisionSlots,
@@ -24,7 +25,7 @@ function restoreDueDoses(
   activeRevisions: readonly ScheduleRevision[],
   now: ClockReading,
 ): ScheduleRevision[] {
-  const archiving = revisions[revisions.map(({ suspended }) => suspended).lastIndexOf(false) + 1];
+  const archiving = findArchivingRevision(revisions);
   if (!archiving) {
     return [];
   }

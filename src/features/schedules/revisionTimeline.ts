@@ -36,6 +36,13 @@ export function findGoverningRevision<Revision extends RevisionTiming>(
   return [...revisions].reverse().find(revision => revision.effectiveFrom <= dateTime);
 }
 
+/** The revision that archived the medication, or undefined while it is active. */
+export function findArchivingRevision<Revision extends RevisionTiming>(
+  revisions: readonly Revision[],
+): Revision | undefined {
+  return revisions[revisions.map(({ suspended }) => suspended).lastIndexOf(false) + 1];
+}
+
 export function getSlotDateTime(slot: Slot): LocalDateTime {
   return joinDateTime(slot.date, slot.time);
 }
