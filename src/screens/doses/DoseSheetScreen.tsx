@@ -4,14 +4,14 @@ import { useDoseDetails } from '../../features/doses/doseQueries';
 import { useMedication } from '../../features/medications/medicationsSlice';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { Sheet } from '../../shared/ui/sheet/Sheet';
-import { useDoseSheet } from '../../widgets/doses/useDoseSheet';
+import { useSheet } from '../../shared/ui/sheet/useSheet';
 import { DoseSheetContent } from '../../widgets/doses/DoseSheetContent';
 import { SheetPlaceholder } from '../../widgets/doses/SheetPlaceholder';
 import { useFrozenValue } from '../../widgets/doses/useFrozenValue';
 
 function DoseSheet({ eventId }: { eventId: string }) {
   const { t } = useTranslation('doses');
-  const sheet = useDoseSheet();
+  const sheet = useSheet();
   const query = useDoseDetails(eventId);
   const details = useFrozenValue(query.data, sheet.isClosing);
   const medication = useMedication(details?.event.medicationId);

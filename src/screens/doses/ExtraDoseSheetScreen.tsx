@@ -10,7 +10,7 @@ import { useNow } from '../../shared/store/clockSlice';
 import { skipToken } from '../../shared/store/defineQuery';
 import { IconButton } from '../../shared/ui/IconButton';
 import { Sheet } from '../../shared/ui/sheet/Sheet';
-import { useDoseSheet } from '../../widgets/doses/useDoseSheet';
+import { useSheet } from '../../shared/ui/sheet/useSheet';
 import { Text } from '../../shared/ui/Text';
 import { ExtraDoseForm } from '../../widgets/doses/ExtraDoseForm';
 import { MedicationChooser } from '../../widgets/doses/MedicationChooser';
@@ -22,7 +22,7 @@ type ExtraDoseSheetProps = { medicationId?: string; extraDoseId?: string };
 
 function ExtraDoseSheet({ medicationId, extraDoseId }: ExtraDoseSheetProps) {
   const { t } = useTranslation('doses');
-  const sheet = useDoseSheet();
+  const sheet = useSheet();
   const now = useNow();
   const medications = useMedications();
   const query = useExtraDose(extraDoseId ?? skipToken);

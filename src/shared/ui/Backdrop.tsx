@@ -3,16 +3,14 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { useTheme } from '../theme/useTheme';
 
-/** Dims what is behind a sheet or dialog. With `onPress` it is also the close button. */
-export function Backdrop({ onPress }: { onPress?: () => void }) {
+/** Dims what is behind a sheet or dialog, and is its close button. */
+export function Backdrop({ onPress }: { onPress(): void }) {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   return (
     <Pressable
       role="button"
       aria-label={t('close')}
-      aria-hidden={!onPress}
-      disabled={!onPress}
       onPress={onPress}
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
     />

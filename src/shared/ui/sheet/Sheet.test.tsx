@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { renderControl } from '../../../../dev/testing/renderControl';
@@ -46,6 +46,14 @@ beforeEach(() => {
   jest.spyOn(console, 'warn').mockImplementation(message => {
     expect(message).toContain('scrollable node handle');
   });
+});
+
+it('dismisses the keyboard of the screen below when it opens', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  renderSheet();
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('closes from the backdrop', () => {

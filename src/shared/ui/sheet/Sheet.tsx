@@ -22,8 +22,6 @@ type SheetProps = PropsWithChildren<
     subtitle?: string;
     /** Removes the side padding and gaps, for rows that have their own. */
     isFullWidth?: boolean;
-    /** Pass false to disable the backdrop and the drag, as while there is unsaved text. */
-    isDismissible?: boolean;
   } & (
     | { title: string; accessibilityLabel?: string }
     | { title?: undefined; accessibilityLabel: string }
@@ -37,26 +35,24 @@ export function Sheet({
   subtitle,
   accessibilityLabel = title,
   isFullWidth,
-  isDismissible = true,
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { isReducedMotion } = useTheme();
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
-  const dismiss = isDismissible ? controller.close : undefined;
 
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={accessibilityLabel}
-      onAccessibilityEscape={dismiss}
+      onAccessibilityEscape={controller.close}
       style={styles.route}
     >
       <ScreenStatusBar isOnDarkBackground />
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Backdrop onPress={dismiss} />
+        <Backdrop onPress={controller.close} />
       </Animated.View>
       <BottomSheet
         ref={controller.bottomSheetRef}
@@ -67,7 +63,7 @@ export function Sheet({
         animationConfigs={ANIMATION_CONFIG}
         overrideReduceMotion={isReducedMotion ? ReduceMotion.Always : ReduceMotion.Never}
         topInset={insets.top + spacing.xl}
-        enablePanDownToClose={isDismissible}
+        enablePanDownToClose
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
         backgroundComponent={SheetBackground}

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { durations } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { useToast } from '../toast/useToast';
 
 export type SheetController = {
   /** Slides the sheet out and removes its route. Further calls do nothing. */
@@ -20,9 +21,16 @@ export function useSheet(): SheetController {
   const navigation = useNavigation();
   const routeKey = useRoute().key;
   const { isReducedMotion } = useTheme();
+  const { hideToast } = useToast();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout> | undefined>(undefined);
   const [isClosing, setIsClosing] = useState(false);
+
+  // The toast and the keyboard of the screen below would cover the sheet.
+  useEffect(() => {
+    hideToast();
+    Keyboard.dismiss();
+  }, [hideToast]);
 
   useEffect(() => () => clearTimeout(timerRef.current), []);
 
