@@ -4,7 +4,6 @@ import { type DoseOutcome, seedMedication, seedPlus } from './seedMedication';
 
 export type DataSetSize = { medicationCount: number; timeCount: number; dayCount: number };
 
-export const TYPICAL_DATA_SET: DataSetSize = { medicationCount: 4, timeCount: 2, dayCount: 365 };
 export const HEAVY_DATA_SET: DataSetSize = { medicationCount: 20, timeCount: 4, dayCount: 3650 };
 
 /** Takes 94% of doses within 25 minutes, skips 3% and misses the rest. */

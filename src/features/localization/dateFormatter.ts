@@ -43,7 +43,11 @@ export function createDateFormatter(locale: LocaleSettings) {
   function formatDateTime(dateTime: LocalDateTime, style: DateStyle): string {
     const intlFormat =
       intlFormats.get(style) ??
-      new Intl.DateTimeFormat(locale.languageTag, { ...STYLES[style], timeZone: 'UTC' });
+      new Intl.DateTimeFormat(locale.languageTag, {
+        ...STYLES[style],
+        timeZone: 'UTC',
+        calendar: 'gregory',
+      });
     intlFormats.set(style, intlFormat);
     return intlFormat.format(toUtcInstant(dateTime));
   }

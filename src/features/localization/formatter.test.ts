@@ -28,3 +28,7 @@ test.each([
 ])('formatRelativeDate gives %s as "%s"', (date, expected) => {
   expect(createFormatter('en-GB').formatRelativeDate(date, '2027-06-10')).toBe(expected);
 });
+
+test('a locale with another default calendar gets the Gregorian year', () => {
+  expect(createFormatter('th-TH').formatDate('2027-06-10', 'monthYear')).toContain('2027');
+});
