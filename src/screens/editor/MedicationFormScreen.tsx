@@ -15,7 +15,7 @@ import { FormScreen } from '../../widgets/editor/FormScreen';
 import { OptionsCard } from '../../widgets/editor/OptionsCard';
 import { ReadOnlyPlan } from '../../widgets/editor/ReadOnlyPlan';
 import { ScheduleCard } from '../../widgets/editor/ScheduleCard';
-import { ScheduleSummary } from '../../widgets/editor/ScheduleSummary';
+import { ScheduleSummary, ScheduleWarning } from '../../widgets/editor/ScheduleSummary';
 import { useEditorNavigation } from '../../widgets/editor/useEditorNavigation';
 
 export function MedicationFormScreen() {
@@ -28,6 +28,7 @@ export function MedicationFormScreen() {
   const isReadOnly = medication !== undefined && isPlanReadOnly(medication, changedFields, plus);
   // Pinned, the summary would leave too little room for the fields.
   const isSummaryPinned = !isLargeText && !isKeyboardOpen;
+  const pinnedSummary = isSummaryPinned ? <ScheduleSummary /> : <ScheduleWarning />;
 
   function submitForm() {
     Keyboard.dismiss();
@@ -45,7 +46,7 @@ export function MedicationFormScreen() {
           {saveStatus === 'failed' ? (
             <Banner tone="error" message={t('common:saveFailed')} />
           ) : (
-            isSummaryPinned && <ScheduleSummary />
+            pinnedSummary
           )}
           <Button
             label={t('common:save')}

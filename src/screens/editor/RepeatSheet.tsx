@@ -6,6 +6,7 @@ import {
   type Schedule,
   SCHEDULE_LIMITS,
 } from '../../features/schedules/scheduleSchema';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Button } from '../../shared/ui/Button';
 import { Chip } from '../../shared/ui/Chip';
 import { ChipGroup } from '../../shared/ui/ChipGroup';
@@ -23,6 +24,7 @@ const REPEAT_COUNTS = Array.from(
 export function RepeatSheet() {
   const { t } = useTranslation(['editor', 'common']);
   const sheet = useSheet();
+  const isLargeText = useIsLargeText();
   const { draft, updateDraft } = useEditor();
   const selectedMinutes = draft.repeatMax === 0 ? null : draft.repeatMinutes;
 
@@ -42,7 +44,7 @@ export function RepeatSheet() {
               accessibilityLabel={count ? t('repeat.everyMinutes', { count }) : undefined}
               isSelected={count === selectedMinutes}
               onPress={() => selectMinutes(count)}
-              style={styles.intervalChip}
+              style={styles.wideChip}
             />
           ))}
         </ChipGroup>
@@ -57,7 +59,7 @@ export function RepeatSheet() {
               isSelected={selectedMinutes !== null && count === draft.repeatMax}
               isDisabled={selectedMinutes === null}
               onPress={() => updateDraft({ repeatMax: count })}
-              style={styles.countChip}
+              style={isLargeText ? styles.wideChip : styles.chip}
             />
           ))}
         </ChipGroup>
@@ -68,6 +70,6 @@ export function RepeatSheet() {
 }
 
 const styles = StyleSheet.create({
-  intervalChip: { minWidth: '31.2%', flexGrow: 1 },
-  countChip: { flexGrow: 1 },
+  wideChip: { minWidth: '30%', flexGrow: 1 },
+  chip: { flexGrow: 1 },
 });

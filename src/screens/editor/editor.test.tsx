@@ -210,6 +210,17 @@ test('renames a plan that is read-only after a lapse', async () => {
   expect(renamed?.revisions).toHaveLength(1);
 });
 
+test('warns beside Save at a large text size when the dates leave no reminder', async () => {
+  const app = await renderApp({ scenario: 'empty' });
+  await app.perform(() => app.services.display.setSettings({ fontScale: 2 }));
+  await startMedication(app);
+  await app.press(/^Schedule, /);
+  await pickValue(app, /^Start date, /, '2027-06-01');
+  await pickValue(app, /^End date, /, '2027-06-05');
+  await app.press('Done');
+  expect(screen.getByText('No reminders with these dates')).toBeOnTheScreen();
+});
+
 describe('duplicate name', () => {
   test('is reported whatever its case and spacing', async () => {
     const app = await renderApp({ scenario: 'two-doses' });

@@ -16,6 +16,7 @@ import type { LocalDate } from '../../shared/datetime/types';
 import { useToday } from '../../shared/store/clockSlice';
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { radii, spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Card } from '../../shared/ui/Card';
 import { Text } from '../../shared/ui/Text';
 import { ChartHeader } from './ChartHeader';
@@ -23,11 +24,13 @@ import { ChartHeader } from './ChartHeader';
 /** A longer cycle is drawn as one bar. */
 const MAX_GRID_DAYS = 42;
 const COLUMN_COUNT = 7;
+const SWATCH_WIDTH = 16;
 
 /** The current cycle, laid out like a blister pack, with the dates of its parts. */
 export function CycleChart({ cycle, startDate }: { cycle: CycleSpec; startDate: LocalDate }) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const formatter = useFormatter();
   const today = useToday();
   const { activeDays, pauseDays, pauseKind } = cycle;
@@ -87,7 +90,9 @@ export function CycleChart({ cycle, startDate }: { cycle: CycleSpec; startDate: 
             <Text variant="label" tone="secondary" style={styles.legendLabel}>
               {label}
             </Text>
-            <Text variant="labelMedium">{period && describePeriod(period, today, formatter)}</Text>
+            <Text variant="labelMedium" style={isLargeText && styles.stackedPeriod}>
+              {period && describePeriod(period, today, formatter)}
+            </Text>
           </View>
         ))}
       </View>
@@ -134,5 +139,6 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: spacing.sm,
   },
   legendLabel: { flexGrow: 1 },
-  swatch: { width: 16, height: 12, borderRadius: 6 },
+  stackedPeriod: { width: '100%', paddingLeft: SWATCH_WIDTH + spacing.sm },
+  swatch: { width: SWATCH_WIDTH, height: 12, borderRadius: 6 },
 }));

@@ -6,6 +6,7 @@ import { findActiveDuplicate } from '../../features/medications/duplicateNames';
 import { useMedications } from '../../features/medications/medicationsSlice';
 import { createThemedStyles } from '../../shared/theme/createThemedStyles';
 import { spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Avatar } from '../../shared/ui/Avatar';
 import { Banner } from '../../shared/ui/Banner';
 import { Chip } from '../../shared/ui/Chip';
@@ -25,6 +26,7 @@ type NameFieldProps = {
 export function NameField({ hasSuggestions, onType, onComplete }: NameFieldProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { id, baseline, draft, errors, medication, updateDraft, validateFields } = useEditor();
   const medications = useMedications();
   const isNewActiveName = !medication || (medication.active && draft.name !== medication.name);
@@ -60,7 +62,9 @@ export function NameField({ hasSuggestions, onType, onComplete }: NameFieldProps
         submitBehavior="submit"
         onChangeText={changeName}
         onSubmitEditing={onComplete}
-        trailing={draft.name.trim() ? <Avatar id={id} name={draft.name} size={32} /> : null}
+        trailing={
+          draft.name.trim() && !isLargeText ? <Avatar id={id} name={draft.name} size={32} /> : null
+        }
       />
       {suggestions.length > 0 && (
         <ChipGroup>

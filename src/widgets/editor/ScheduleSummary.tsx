@@ -8,7 +8,7 @@ import { useRecentDoseEvents } from '../../features/editor/recentDoseEvents';
 import { useFormatter } from '../../features/localization/useFormatter';
 import { describeSchedule, summarizeSchedule } from '../../features/schedules/describeSchedule';
 import { getTimeAmounts } from '../../features/schedules/generateSlots';
-import { useNow } from '../../shared/store/clockSlice';
+import { useNow, useToday } from '../../shared/store/clockSlice';
 import { skipToken } from '../../shared/store/defineQuery';
 import { spacing } from '../../shared/theme/metrics';
 import { Banner } from '../../shared/ui/Banner';
@@ -17,6 +17,25 @@ import { useEditor } from './EditorContext';
 
 const MAX_LISTED_TIME_COUNT = 4;
 
+/** Why the draft would give no reminders. Null when it gives some, or needs none. */
+function useScheduleWarning(): string | null {
+  const today = useToday();
+  const { medication, rule } = useEditor();
+  return rule && medication?.active !== false ? describeEmptySchedule(rule, today) : null;
+}
+
+/** The summary's warning in brief, for a footer that has no room for the summary. */
+export function ScheduleWarning() {
+  const { t } = useTranslation('editor');
+  return (
+    useScheduleWarning() && (
+      <Text variant="labelStrong" tone="warning" isCentered>
+        {t('outlook.noReminders')}
+      </Text>
+    )
+  );
+}
+
 /** The draft's schedule in words, and its next dose. */
 export function ScheduleSummary() {
   const { t } = useTranslation('editor');
@@ -24,6 +43,7 @@ export function ScheduleSummary() {
   const { date, dateTime } = useNow();
   const { draft, medication, rule } = useEditor();
   const { data: events } = useRecentDoseEvents(medication?.id ?? skipToken);
+  const warning = useScheduleWarning();
   const outlook = useMemo(
     () => rule && describeOutlook(rule, medication, events ?? [], dateTime, formatter),
     [dateTime, events, formatter, medication, rule],
@@ -32,7 +52,6 @@ export function ScheduleSummary() {
   if (!rule) {
     return <Banner tone="warning" message={t('schedule.incomplete')} />;
   }
-  const warning = medication?.active === false ? null : describeEmptySchedule(rule, date);
   if (warning) {
     return <Banner tone="warning" message={warning} />;
   }

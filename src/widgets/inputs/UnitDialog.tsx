@@ -59,6 +59,6 @@ export function UnitDialog({ value, onSelect, onDismiss }: UnitDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: { minWidth: '31%', paddingHorizontal: spacing.md },
+  chip: { minWidth: '31%', flexGrow: 1, paddingHorizontal: spacing.md },
   customField: { marginVertical: spacing.sm },
 });
