@@ -20,7 +20,11 @@ export function useSupplyStatus(medicationId: string) {
   if (!status) {
     return null;
   }
-  const { isLow, fillFraction } =
-    status.kind === 'known' ? status : { isLow: true, fillFraction: 0 };
-  return { text: summarizeSupply(status, formatter), isLow, fillFraction };
+  const isKnown = status.kind === 'known';
+  return {
+    text: summarizeSupply(status, formatter),
+    isLow: isKnown && status.isLow,
+    hasWarning: !isKnown || status.isLow,
+    fillFraction: isKnown ? status.fillFraction : 0,
+  };
 }

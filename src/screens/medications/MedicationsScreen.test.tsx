@@ -34,7 +34,7 @@ test('each card states where its schedule stands', async () => {
 
 test('a tracked supply replaces the adherence figure', async () => {
   await openMedications('supply-low');
-  expect(getButton(/^Metformin, .*Today, 0 of 2, Supply left, 4 days$/)).toBeOnTheScreen();
+  expect(getButton(/^Metformin, .*Today, 0 of 2, Low supply, 4 days$/)).toBeOnTheScreen();
 });
 
 test('a swipe action archives after a confirmation', async () => {
@@ -96,7 +96,7 @@ describe('supply after a week away', () => {
     expect(screen.getByText('3 medications are running low')).toBeOnTheScreen();
     await app.press('See what’s left');
     expect(
-      screen.getByRole('button', { name: /^Ramipril, .*Supply left, 5 days$/ }),
+      screen.getByRole('button', { name: /^Ramipril, .*Low supply, 5 days$/ }),
     ).toBeOnTheScreen();
   });
 

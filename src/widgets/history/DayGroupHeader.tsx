@@ -30,18 +30,22 @@ export function DayGroupHeader({ title, detail, actions }: DayGroupHeaderProps) 
       >
         {detail ? title + separator + detail : title}
       </Text>
-      {actions?.map(action => (
-        <Touchable
-          key={action.label}
-          aria-label={action.accessibilityLabel}
-          onPress={action.onPress}
-          style={styles.action}
-        >
-          <Text variant="labelStrong" tone="accent">
-            {action.label}
-          </Text>
-        </Touchable>
-      ))}
+      {actions && (
+        <View style={styles.actions}>
+          {actions.map(action => (
+            <Touchable
+              key={action.label}
+              aria-label={action.accessibilityLabel}
+              onPress={action.onPress}
+              style={styles.action}
+            >
+              <Text variant="labelStrong" tone="accent">
+                {action.label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -51,7 +55,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     marginTop: spacing.md,
     paddingHorizontal: spacing.inset,
     borderTopLeftRadius: radii.card,
@@ -59,5 +63,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.track,
   },
   title: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
-  action: { alignItems: 'flex-end', justifyContent: 'center' },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+  action: { justifyContent: 'center' },
 }));

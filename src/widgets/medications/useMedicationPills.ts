@@ -25,7 +25,7 @@ export type PillCounts = { todayCounts?: DoseCounts; recentCounts?: DoseCounts }
 
 const UNKNOWN_PILL = { value: UNKNOWN_FIGURE, progress: 0 };
 
-/** Up to two figures: today, then the first of low supply, plan, supply, adherence. */
+/** Up to two figures: today, then the first of supply warning, plan, supply, adherence. */
 export function useMedicationPills(
   { current, position, milestone }: ScheduleState,
   { todayCounts, recentCounts }: PillCounts,
@@ -37,10 +37,10 @@ export function useMedicationPills(
   const lastTakenAt = useLastTakenAt(isAsNeeded ? current.medicationId : skipToken).data;
   const supply = useSupplyStatus(current.medicationId);
   const supplyPill: Pill | null = supply && {
-    label: t('pills.supply'),
+    label: t(supply.isLow ? 'pills.lowSupply' : 'pills.supply'),
     value: supply.text,
     progress: supply.fillFraction,
-    tone: supply.isLow ? 'warning' : 'accent',
+    tone: supply.hasWarning ? 'warning' : 'accent',
   };
 
   function getTodayFigure(counts: DoseCounts) {
@@ -89,6 +89,6 @@ export function useMedicationPills(
     label: t('pills.recent', { dayCount: OVERVIEW_DAYS }),
     ...(recentCounts ? getAdherenceFigure(recentCounts) : UNKNOWN_PILL),
   };
-  const planPill = position && !supply?.isLow ? getPlanPill(position) : null;
+  const planPill = position && !supply?.hasWarning ? getPlanPill(position) : null;
   return [todayPill, planPill ?? supplyPill ?? adherencePill];
 }
