@@ -24,6 +24,12 @@ const failNextWrite: Step = page =>
 const failReads: Step = page =>
   page.evaluate(() => window.doseday.services.database.failAlways('read'));
 
+const deleteMedications: Step = page =>
+  page.evaluate(async () => {
+    await window.doseday.services.database.execute('UPDATE medications SET deleted = 1');
+    await window.doseday.runtime.refresh();
+  });
+
 const openDetail: Step = async page => {
   await page.getByRole('tab', { name: 'Medications' }).click();
   await press(/^(Metformin|Carbidopa)/)(page);
@@ -60,7 +66,6 @@ export const entries: CatalogEntry[] = [
   createEntry('banner-empty', 'supply-overdrawn'),
   createEntry('banner-unit-changed', 'supply-unit-changed'),
   createEntry('banner-several', 'supply-week-away'),
-  createEntry('card', 'supply-low', openDetail),
   createEntry('loading', 'two-doses', openDetail, openWhilePaused),
   createEntry('error', 'two-doses', openDetail, failReads, press(/^Track your supply/)),
   createEntry('setup', 'two-doses', openSupply),
@@ -72,6 +77,8 @@ export const entries: CatalogEntry[] = [
   createEntry('as-needed', 'supply-as-needed', openSupply),
   createEntry('long-text', 'supply-long-text', openSupply),
   createEntry('unit-changed', 'supply-unit-changed', openSupply),
+  createEntry('unit-changed-invalid', 'supply-unit-changed', openSupply, press('Save')),
+  createEntry('deleted', 'supply', openSupply, deleteMedications),
   createEntry('settings', 'supply', openSupply, press(/^Refill reminder/)),
   createEntry('stop', 'supply', openSupply, press('Stop tracking')),
   createEntry('refill', 'supply', openSupply, press('Record a refill')),

@@ -12,7 +12,7 @@ import { SplitRow } from '../../shared/ui/SplitRow';
 import { Stepper } from '../../shared/ui/Stepper';
 import { CycleChart } from '../../widgets/editor/CycleChart';
 import { useEditor } from '../../widgets/editor/EditorContext';
-import { ErrorAnchor } from '../../widgets/editor/ErrorAnchor';
+import { ErrorAnchor } from '../../widgets/inputs/ErrorAnchor';
 import { StartDateField } from '../../widgets/editor/StartDateField';
 import { SubformScreen } from '../../widgets/editor/SubformScreen';
 

@@ -11,7 +11,7 @@ import { useKeyboardHeight } from '../../shared/ui/toast/useKeyboardHeight';
 import { DetailsCard } from '../../widgets/editor/DetailsCard';
 import { useEditor } from '../../widgets/editor/EditorContext';
 import { EditorNotices } from '../../widgets/editor/EditorNotices';
-import { FormScreen } from '../../widgets/editor/FormScreen';
+import { FormScreen } from '../../widgets/inputs/FormScreen';
 import { OptionsCard } from '../../widgets/editor/OptionsCard';
 import { ReadOnlyPlan } from '../../widgets/editor/ReadOnlyPlan';
 import { ScheduleCard } from '../../widgets/editor/ScheduleCard';

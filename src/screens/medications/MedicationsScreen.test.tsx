@@ -111,6 +111,6 @@ describe('supply after a week away', () => {
     await app.press('Medications');
     await app.press(/^Ramipril, /);
     await app.press(/5 tablets left/);
-    expect(screen.getByText(/^7 doses since then are logged as missed/)).toBeOnTheScreen();
+    expect(screen.getByText(/^7 missed doses aren’t subtracted/)).toBeOnTheScreen();
   });
 });

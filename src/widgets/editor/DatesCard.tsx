@@ -10,7 +10,7 @@ import { SelectField } from '../../shared/ui/SelectField';
 import { SplitRow } from '../../shared/ui/SplitRow';
 import { useDateTimePicker } from '../../shared/ui/useDateTimePicker';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { StartDateField } from './StartDateField';
 
 export function DatesCard() {

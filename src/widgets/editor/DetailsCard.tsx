@@ -10,7 +10,7 @@ import { SplitRow } from '../../shared/ui/SplitRow';
 import { AmountField } from '../inputs/AmountField';
 import { UnitField } from '../inputs/UnitField';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { NameField } from './NameField';
 
 export function DetailsCard({ isPlanReadOnly }: { isPlanReadOnly: boolean }) {

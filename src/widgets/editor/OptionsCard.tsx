@@ -9,7 +9,7 @@ import { PlusBadge } from '../../shared/ui/PlusBadge';
 import { SwitchIndicator } from '../../shared/ui/SwitchIndicator';
 import { useRequirePlus } from '../billing/useRequirePlus';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { useEditorNavigation } from './useEditorNavigation';
 
 export function OptionsCard({ isPlanReadOnly }: { isPlanReadOnly: boolean }) {

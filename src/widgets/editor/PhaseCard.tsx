@@ -20,7 +20,7 @@ import { Stepper } from '../../shared/ui/Stepper';
 import { Text } from '../../shared/ui/Text';
 import { AmountField } from '../inputs/AmountField';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 
 type PhaseCardProps = { phase: PhaseDraft; index: number; period: DateRange | undefined };
 

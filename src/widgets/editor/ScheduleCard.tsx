@@ -7,7 +7,7 @@ import { useToday } from '../../shared/store/clockSlice';
 import { Card } from '../../shared/ui/Card';
 import { LabelValueRow } from '../../shared/ui/LabelValueRow';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { TimeAmountsRow } from './TimeAmountsRow';
 import { TimesRow } from './TimesRow';
 import { useEditorNavigation } from './useEditorNavigation';

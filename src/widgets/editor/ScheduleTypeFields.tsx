@@ -9,7 +9,7 @@ import { spacing } from '../../shared/theme/metrics';
 import { LabelValueRow } from '../../shared/ui/LabelValueRow';
 import { Stepper } from '../../shared/ui/Stepper';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 import { WeekdayPicker } from './WeekdayPicker';
 
 /** The inputs of the selected schedule type. */

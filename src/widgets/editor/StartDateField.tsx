@@ -6,7 +6,7 @@ import { useToday } from '../../shared/store/clockSlice';
 import { SelectField } from '../../shared/ui/SelectField';
 import { useDateTimePicker } from '../../shared/ui/useDateTimePicker';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 
 export function StartDateField() {
   const { t } = useTranslation('editor');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DraftField } from '../../features/editor/medicationDraft';
 import { Button } from '../../shared/ui/Button';
 import { useEditor } from './EditorContext';
-import { FormScreen } from './FormScreen';
+import { FormScreen } from '../inputs/FormScreen';
 import { useEditorNavigation } from './useEditorNavigation';
 
 type SubformScreenProps = PropsWithChildren<{

@@ -6,7 +6,7 @@ import { spacing } from '../../shared/theme/metrics';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
 import { AmountField } from '../inputs/AmountField';
 import { useEditor } from './EditorContext';
-import { ErrorAnchor } from './ErrorAnchor';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 
 export function TimeAmountsRow() {
   const { t } = useTranslation('editor');

@@ -38,11 +38,12 @@ export function SupplyBanners() {
     const remaining = describeRemaining(status, formatter);
     const forecast = describeForecast(status, today, formatter);
     const onPress = () => navigation.navigate('SupplyEntrySheet', { medicationId, kind: 'refill' });
-    return {
-      title: t(status.remaining === 0 ? 'banner.emptyTitle' : 'banner.lowTitle', { name }),
-      message: forecast ? t('banner.lowMessage', { remaining, forecast }) : remaining,
-      action: { label: t('recordRefill'), onPress },
-    };
+    const action = { label: t('recordRefill'), onPress };
+    if (status.remaining === 0) {
+      return { title: t('banner.emptyTitle', { name }), message: forecast ?? remaining, action };
+    }
+    const message = forecast ? t('banner.lowMessage', { remaining, forecast }) : remaining;
+    return { title: t('banner.lowTitle', { name }), message, action };
   }
 
   function getGroupContent() {

@@ -85,6 +85,7 @@ export function SupplyEntryForm({ supply, kind, refill, sheet }: SupplyEntryForm
         hint={getHint()}
         error={isSubmitted ? parsed.error?.issues[0]?.message : undefined}
       />
+      {hasFailed && <Banner tone="error" message={t('common:saveFailed')} />}
       <SplitRow weights={[2, 3]}>
         {refill && (
           <Button
@@ -98,7 +99,6 @@ export function SupplyEntryForm({ supply, kind, refill, sheet }: SupplyEntryForm
           onPress={submitEntry}
         />
       </SplitRow>
-      {hasFailed && <Banner tone="error" message={t('common:saveFailed')} />}
     </>
   );
 }

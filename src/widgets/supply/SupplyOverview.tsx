@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -40,7 +39,6 @@ export function SupplyOverview({ medication, supply }: SupplyOverviewProps) {
           />
         )}
         <Button
-          icon={Plus}
           label={t('recordRefill')}
           style={styles.firstButton}
           onPress={() => openEntrySheet('refill')}

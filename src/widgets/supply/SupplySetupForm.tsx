@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { getDefaultAmount } from '../../features/doses/extraDoseDefaults';
@@ -17,7 +18,6 @@ import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { Gutter } from '../../shared/ui/Gutter';
-import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { Section } from '../../shared/ui/Section';
 import { SplitRow } from '../../shared/ui/SplitRow';
 import { Stepper } from '../../shared/ui/Stepper';
@@ -25,6 +25,8 @@ import { Text } from '../../shared/ui/Text';
 import { SheetMedicationHeader } from '../doses/SheetMedicationHeader';
 import { AmountField } from '../inputs/AmountField';
 import { DiscardGuard } from '../inputs/DiscardGuard';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
+import { FormScreen } from '../inputs/FormScreen';
 import { UnitField } from '../inputs/UnitField';
 import { StopTrackingButton } from './StopTrackingButton';
 import { useDoseFeedback } from '../doses/useDoseFeedback';
@@ -44,7 +46,7 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
   const [countId] = useState(() => createUuid());
   const [initialValues] = useState(() => getInitialFormValues(dose, status, formatter));
   const [values, setValues] = useState(initialValues);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
   const { errors, result } = parseSupplyForm(values, initialValues, dose, status, formatter);
   const { rule } = medication.schedule;
@@ -61,7 +63,8 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
     setValues(current => ({ ...current, ...changes }));
 
   async function submitForm() {
-    setIsSubmitted(true);
+    Keyboard.dismiss();
+    setSubmitCount(count => count + 1);
     if (result) {
       const count = result.quantity === null ? null : { id: countId, quantity: result.quantity };
       const change = saveSupplySettings(medication.id, result.settings, count);
@@ -70,7 +73,8 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
   }
 
   return (
-    <StackScreen
+    <FormScreen
+      submitCount={submitCount}
       title={t(status?.kind === 'known' ? 'settings.title' : 'title')}
       footer={<Button label={t(status ? 'common:save' : 'form.start')} onPress={submitForm} />}
     >
@@ -87,43 +91,49 @@ export function SupplySetupForm({ medication, status, onSaved }: SupplySetupForm
             </Text>
           )}
         </SheetMedicationHeader>
-        <SplitRow>
-          <AmountField
-            label={t('form.quantity')}
-            value={values.quantityText}
-            onChangeText={quantityText => changeValues({ quantityText })}
-            error={isSubmitted ? errors.quantity : undefined}
-          />
-          <UnitField value={values.unit} amount={0} onChange={unit => changeValues({ unit })} />
-        </SplitRow>
+        <ErrorAnchor isInvalid={Boolean(errors.quantity)}>
+          <SplitRow>
+            <AmountField
+              label={t('form.quantity')}
+              value={values.quantityText}
+              onChangeText={quantityText => changeValues({ quantityText })}
+              error={submitCount > 0 ? errors.quantity : undefined}
+            />
+            <UnitField value={values.unit} amount={0} onChange={unit => changeValues({ unit })} />
+          </SplitRow>
+        </ErrorAnchor>
         {hasPlacebo && <Banner message={t('form.placeboHint')} />}
         {values.unit !== dose.unit && (
-          <AmountField
-            label={t('form.perDose', { dose: formatter.formatAmount(dose.amount, dose.unit) })}
-            unit={values.unit}
-            value={values.perDoseText}
-            onChangeText={perDoseText => changeValues({ perDoseText })}
-            hint={t('form.perDoseHint')}
-            error={isSubmitted ? errors.perDose : undefined}
-          />
+          <ErrorAnchor isInvalid={Boolean(errors.perDose)}>
+            <AmountField
+              label={t('form.perDose', { dose: formatter.formatAmount(dose.amount, dose.unit) })}
+              unit={values.unit}
+              value={values.perDoseText}
+              onChangeText={perDoseText => changeValues({ perDoseText })}
+              hint={t('form.perDoseHint')}
+              error={submitCount > 0 ? errors.perDose : undefined}
+            />
+          </ErrorAnchor>
         )}
       </Card>
       {rule.type !== 'asNeeded' && (
         <Section title={t('settings.reminder')}>
           <Card variant="form">
-            <Stepper
-              label={t('form.warningDays')}
-              hint={t('form.warningHint')}
-              min={1}
-              max={MEDICATION_LIMITS.maxSupplyWarningDays}
-              value={values.warningDays}
-              onChange={warningDays => changeValues({ warningDays })}
-            />
+            <ErrorAnchor isInvalid={values.warningDays === null}>
+              <Stepper
+                label={t('form.warningDays')}
+                hint={t('form.warningHint')}
+                min={1}
+                max={MEDICATION_LIMITS.maxSupplyWarningDays}
+                value={values.warningDays}
+                onChange={warningDays => changeValues({ warningDays })}
+              />
+            </ErrorAnchor>
           </Card>
         </Section>
       )}
       {status?.kind === 'unitChanged' && <StopTrackingButton medicationId={medication.id} />}
       <DiscardGuard isEnabled={values !== initialValues && !isSaved} />
-    </StackScreen>
+    </FormScreen>
   );
 }
