@@ -6,10 +6,11 @@ import { RootStack } from './RootStack';
 
 export const settingsRoutes = (
   <>
+    {/* An iOS `fullScreenModal` detaches the root view, so the lock could not cover it. */}
     <RootStack.Screen
       name="Paywall"
       component={PaywallScreen}
-      options={{ presentation: 'fullScreenModal' }}
+      options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
     />
     <RootStack.Screen name="CsvExport" component={CsvExportScreen} />
     <RootStack.Screen name="Disclaimer" component={DisclaimerScreen} />

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { FREE_MEDICATION_LIMIT } from '../../features/medications/freeTier';
 import type { PaidFeature } from '../../shared/navigation/settingsParams';
 import { HeroLayout } from '../../shared/ui/screen/HeroLayout';
+import { Text } from '../../shared/ui/Text';
 import { PaidFeatureList } from './PaidFeatureList';
 import { PurchaseActions } from './PurchaseActions';
-import { PurchaseTerms } from './PurchaseTerms';
 import { usePurchaseFlow } from './usePurchaseFlow';
 
 export function PlusOffer({ feature, onClose }: { feature?: PaidFeature; onClose(): void }) {
@@ -21,7 +21,11 @@ export function PlusOffer({ feature, onClose }: { feature?: PaidFeature; onClose
       footer={<PurchaseActions flow={flow} onClose={onClose} />}
     >
       <PaidFeatureList leadingFeature={feature ?? 'medications'} />
-      {!flow.loadErrorCode && <PurchaseTerms />}
+      {!flow.loadErrorCode && (
+        <Text variant="caption" tone="secondary" isCentered>
+          {t('renewalTerms')}
+        </Text>
+      )}
     </HeroLayout>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '../../shared/ui/Text';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { type BillingNotice, isErrorNotice } from './billingNotice';
 import { ProductPicker } from './ProductPicker';
+import { PurchaseLinks } from './PurchaseLinks';
 import type { PurchaseFlow } from './usePurchaseFlow';
 
 function NoticeBanner({ notice }: { notice: BillingNotice }) {
@@ -56,13 +57,7 @@ export function PurchaseActions({ flow, onClose }: { flow: PurchaseFlow; onClose
           onPress={flow.purchase}
         />
       )}
-      <Button
-        variant="text"
-        label={t('restore')}
-        isLoading={activeRequest === 'restore'}
-        isDisabled={activeRequest === 'purchase'}
-        onPress={flow.restore}
-      />
+      <PurchaseLinks flow={flow} />
     </>
   );
 }

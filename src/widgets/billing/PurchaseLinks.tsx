@@ -4,41 +4,39 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
-import { Text } from '../../shared/ui/Text';
 import { useOpenUrl } from './useOpenUrl';
+import type { PurchaseFlow } from './usePurchaseFlow';
 
 const STANDARD_EULA_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 
 /** What the App Store requires beside an auto-renewable subscription. */
-export function PurchaseTerms() {
+export function PurchaseLinks({ flow }: { flow: PurchaseFlow }) {
   const { t } = useTranslation('billing');
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
+  const linkProps = { variant: 'text', isCompact: true, style: styles.link } as const;
 
   return (
-    <View style={styles.terms}>
-      <Text variant="caption" tone="secondary" isCentered>
-        {t('renewalTerms')}
-      </Text>
-      <View style={styles.links}>
-        <Button
-          variant="text"
-          isCompact
-          label={t('termsOfUse')}
-          onPress={() => openUrl(STANDARD_EULA_URL)}
-        />
-        <Button
-          variant="text"
-          isCompact
-          label={t('privacy')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
-      </View>
+    <View style={styles.links}>
+      <Button
+        {...linkProps}
+        label={t('restore')}
+        isLoading={flow.activeRequest === 'restore'}
+        isDisabled={flow.activeRequest === 'purchase'}
+        onPress={flow.restore}
+      />
+      <Button {...linkProps} label={t('termsOfUse')} onPress={() => openUrl(STANDARD_EULA_URL)} />
+      <Button {...linkProps} label={t('privacy')} onPress={() => navigation.navigate('Privacy')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  terms: { paddingTop: spacing.xl },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginHorizontal: -spacing.md,
+  },
+  link: { paddingHorizontal: spacing.sm },
 });
