@@ -1,17 +1,14 @@
-import initSqlJs from 'sql.js';
-import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
-
 import { createHttpSyncApi } from '../../../src/shared/api/createHttpSyncApi';
 import { createFakeFlagStorage } from '../../fakes/createFakeFlagStorage';
 import { createFakeKeychain } from '../../fakes/createFakeKeychain';
 import { createFakeLogger } from '../../fakes/createFakeLogger';
 import { createFakeServices, type FakeServices } from '../../fakes/createFakeServices';
-import { createSqlJsDatabase } from '../../fakes/createSqlJsDatabase';
 import type { PreviewParams } from '../previewParams';
 import { createLocalStore } from './browserStorage';
 import { createBrowserFiles } from './createBrowserFiles';
 import { createBrowserSoundPlayer } from './createBrowserSoundPlayer';
 import { createPreviewClock } from './createPreviewClock';
+import { createPreviewDatabase } from './createPreviewDatabase';
 import { createPreviewDisplay } from './createPreviewDisplay';
 
 const DELIVERY_INTERVAL_MS = 1000;
@@ -25,7 +22,7 @@ export function createPreviewServices(params: PreviewParams): FakeServices {
     locale,
     permission: scenario ? 'granted' : 'undetermined',
     clock: createPreviewClock(params),
-    database: createSqlJsDatabase({ loadSqlJs: () => initSqlJs({ locateFile: () => sqlWasmUrl }) }),
+    database: createPreviewDatabase(),
     display: createPreviewDisplay(params),
     files: createBrowserFiles(),
     flags: createFakeFlagStorage(createStore('flags')),
