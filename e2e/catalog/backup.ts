@@ -6,6 +6,8 @@ import { waitUntilStable } from '../support/preview';
 
 const BACKUP_TEXT = JSON.stringify(backupVersion1);
 
+type FileOverrides = { name?: string; text?: string; sizeInBytes?: number };
+
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
 
@@ -19,11 +21,15 @@ async function openRestore(page: Page) {
   await pressButton(page, /^Restore a backup/);
 }
 
-async function chooseFile(page: Page, text = BACKUP_TEXT, sizeInBytes = text.length) {
+async function pickFile(page: Page, overrides: FileOverrides = {}) {
   await openRestore(page);
-  const file = { name: 'doseday-backup-2027-06-10.json', text, sizeInBytes };
+  const file = { name: 'doseday-backup-2027-06-10.json', text: BACKUP_TEXT, ...overrides };
   await page.evaluate(value => window.doseday.services.files.setPickedFile(value), file);
   await pressButton(page, 'Choose a file');
+}
+
+async function chooseFile(page: Page, overrides?: FileOverrides) {
+  await pickFile(page, overrides);
   await page.getByRole('button', { name: 'Choose another file' }).waitFor();
 }
 
@@ -33,11 +39,11 @@ async function restoreFile(page: Page) {
   await page.getByRole('button', { name: 'Done' }).waitFor();
 }
 
-function createRejectedEntry(name: string, text: string, sizeInBytes?: number): CatalogEntry {
+function createRejectedEntry(name: string, overrides: FileOverrides): CatalogEntry {
   return {
     name: `restore-${name}`,
     params: { scenario: 'empty' },
-    prepare: page => chooseFile(page, text, sizeInBytes),
+    prepare: page => chooseFile(page, overrides),
   };
 }
 
@@ -72,7 +78,7 @@ export const entries: CatalogEntry[] = [
     },
   },
   { name: 'restore', params: { scenario: 'empty' }, prepare: openRestore },
-  { name: 'restore-review', params: { scenario: 'empty' }, prepare: chooseFile },
+  { name: 'restore-review', params: { scenario: 'empty' }, prepare: page => chooseFile(page) },
   {
     name: 'restore-progress',
     params: { scenario: 'empty' },
@@ -95,9 +101,38 @@ export const entries: CatalogEntry[] = [
   },
   { name: 'restore-done', params: { scenario: 'empty' }, prepare: restoreFile },
   { name: 'restore-duplicate', params: { scenario: 'same-name-as-backup' }, prepare: restoreFile },
-  createRejectedEntry('truncated', BACKUP_TEXT.slice(0, 900)),
-  createRejectedEntry('foreign', 'date,medication'),
-  createRejectedEntry('newer-version', JSON.stringify({ ...backupVersion1, version: 99 })),
-  createRejectedEntry('too-large', '', 300_000_000),
-  createRejectedEntry('invalid', BACKUP_TEXT.replace('"Metformin"', '""')),
+  {
+    name: 'restore-unchanged',
+    params: { scenario: 'empty' },
+    async prepare(page) {
+      await restoreFile(page);
+      await pressButton(page, 'Done');
+      await pressButton(page, 'Back');
+      await restoreFile(page);
+    },
+  },
+  {
+    name: 'restore-reading',
+    params: { scenario: 'empty' },
+    async prepare(page) {
+      await page.evaluate(() => window.doseday.services.files.pause());
+      await pickFile(page);
+    },
+  },
+  {
+    name: 'restore-unreadable',
+    params: { scenario: 'empty' },
+    async prepare(page) {
+      await page.evaluate(() => window.doseday.services.files.failNext('readText'));
+      await chooseFile(page);
+    },
+  },
+  createRejectedEntry('truncated', { text: BACKUP_TEXT.slice(0, 900) }),
+  createRejectedEntry('foreign', { name: 'Dose log.csv', text: 'date,medication' }),
+  createRejectedEntry('newer-version', {
+    text: JSON.stringify({ ...backupVersion1, version: 99 }),
+  }),
+  createRejectedEntry('too-large', { sizeInBytes: 300_000_000 }),
+  createRejectedEntry('invalid', { text: BACKUP_TEXT.replace('"Metformin"', '""') }),
+  createRejectedEntry('empty', { text: JSON.stringify({ ...backupVersion1, records: [] }) }),
 ];

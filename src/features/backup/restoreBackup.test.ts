@@ -144,6 +144,29 @@ it('changes nothing when it is cancelled after the first slice', async () => {
   expect(await countRecords(app.services.database)).toBe(0);
 });
 
+it.each(['finishes', 'is cancelled'])(
+  'logs a dose that was taken during a restore that %s',
+  async outcome => {
+    const app = await createTestApp();
+    await app.addMedication({ name: 'Ramipril' });
+    const [{ id: eventId }] = await app.readEvents();
+    const { records } = await readBackupText(app.services, BACKUP_TEXT);
+    const controller = new AbortController();
+    function onProgress() {
+      app.store.dispatch(takeDose(eventId));
+      if (outcome === 'is cancelled') {
+        controller.abort();
+      }
+    }
+    await Promise.allSettled([
+      app.store.dispatch(restoreBackup(records, { signal: controller.signal, onProgress })),
+    ]);
+    expect(await app.readEvents()).toContainEqual(
+      expect.objectContaining({ id: eventId, status: 'taken' }),
+    );
+  },
+);
+
 it('merges the doses and refills of two devices into one remainder', async () => {
   const [first, second] = [await createRestoredApp(), await createRestoredApp()];
   const eventId = getDoseEventId({ medicationId: METFORMIN_ID, scheduledAt: '2027-06-10T08:00' });

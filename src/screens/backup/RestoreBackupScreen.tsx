@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
+import { EmptyState } from '../../shared/ui/EmptyState';
 import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { useToast } from '../../shared/ui/toast/useToast';
 import { RestoreStepContent } from '../../widgets/backup/RestoreStepContent';
@@ -48,7 +49,15 @@ export function RestoreBackupScreen({ navigation }: ScreenProps<'RestoreBackup'>
 
   return (
     <StackScreen title={t('restore.title')} footer={renderFooter()}>
-      <RestoreStepContent step={step} />
+      {isRestoring ? (
+        <EmptyState
+          illustration="archive"
+          title={t('restore.keepOpenTitle')}
+          message={t('restore.keepOpen')}
+        />
+      ) : (
+        <RestoreStepContent step={step} />
+      )}
       {step.name === 'review' && !isRestoring && (
         <Button variant="text" label={t('restore.chooseAnother')} onPress={chooseFile} />
       )}
