@@ -27,7 +27,7 @@ async function turnOnSync(page: Page): Promise<string> {
 async function restoreOnNewDevice(browser: Browser, code: string): Promise<Page> {
   const page = await browser.newPage();
   await openPreview(page, { now: NOW });
-  await pressButton(page, 'Use a recovery code');
+  await pressButton(page, 'I already have a code');
   await submitCode(page, code.toLowerCase());
   await expect(page.getByText('Connected. Your data is on this phone.')).toBeVisible({
     timeout: 60_000,

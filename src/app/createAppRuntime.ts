@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { backfillDoseEvents } from '../features/doses/updateDoseEvents';
+import { selectIsDownloading } from '../features/sync/syncSlice';
 import { createSerialTask } from '../shared/async/createSerialTask';
 import { migrateDatabase, NewerDatabaseError } from '../shared/database/migrateDatabase';
 import type { Services } from '../shared/services/Services';
@@ -66,7 +67,8 @@ export function createAppRuntime(services: Services) {
 
   const backfillTask = createSerialTask(() =>
     runTask('backfill dose events', async () => {
-      if (await backfillDoseEvents(services)) {
+      // Until its last page, a download leaves gaps that would be filled with missed doses.
+      if (await backfillDoseEvents(services, () => selectIsDownloading(store.getState()))) {
         store.dispatch(invalidateQueries());
       }
     }),

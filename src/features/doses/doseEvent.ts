@@ -1,10 +1,10 @@
-import { v5 as createNameBasedUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNameBasedUuid } from 'uuid';
 
 import { compareStrings } from '../../shared/collections';
 import type { LocalDateTime } from '../../shared/datetime/types';
 
 /** Part of the data format: changing it would give every dose a second id. */
-const DOSE_EVENT_NAMESPACE = '6f1d7c52-8b0e-4c7a-9d43-5a2e91b7c0f8';
+const DOSE_EVENT_NAMESPACE = parseUuid('6f1d7c52-8b0e-4c7a-9d43-5a2e91b7c0f8');
 
 /** Rows exist through this many days after today. Later days are projected. */
 export const STORED_DAYS_AHEAD = 7;

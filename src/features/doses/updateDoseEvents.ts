@@ -114,19 +114,19 @@ export async function updateRecentDoseEvents(tx: SqlExecutor, now: ClockReading)
 
 /**
  * Recomputes all remaining history, one short transaction at a time, so that logging and reminders
- * never wait for it. Resolves true when there was any.
+ * never wait for it. Stops early once `shouldStop` returns true. Resolves true when there was any.
  */
-export async function backfillDoseEvents({
-  database,
-  clock,
-}: Pick<Services, 'database' | 'clock'>): Promise<boolean> {
+export async function backfillDoseEvents(
+  { database, clock }: Pick<Services, 'database' | 'clock'>,
+  shouldStop = () => false,
+): Promise<boolean> {
   let batchCount = 0;
   const recomputeNextBatch = async (tx: SqlExecutor) => {
     const now = readClock(clock);
     await rollOver(tx, now.date);
     return recomputeBatch(tx, '', now);
   };
-  while (await database.transaction(recomputeNextBatch)) {
+  while (!shouldStop() && (await database.transaction(recomputeNextBatch))) {
     batchCount++;
   }
   return batchCount > 0;

@@ -39,6 +39,7 @@ export async function pullRecords(
   let checkpoint = start;
   let recordCount = 0;
   let hasChanges = false;
+  let hasProgress = false;
   try {
     for (let hasMore = true; hasMore; ) {
       await assertConnected(session);
@@ -57,10 +58,14 @@ export async function pullRecords(
       await writeCheckpoint(services.flags, checkpoint);
       recordCount += records.length;
       if (hasMore && recordCount > 0) {
+        hasProgress = true;
         dispatch(progressChanged({ phase: 'download', recordCount }));
       }
     }
   } finally {
+    if (hasProgress) {
+      dispatch(progressChanged(null));
+    }
     // One refresh recomputes the dose events for all pages, also after an interrupted pull.
     if (hasChanges) {
       dispatch(dataChanged());

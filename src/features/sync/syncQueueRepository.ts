@@ -4,7 +4,7 @@ import type { SqlExecutor } from '../../shared/services/Database';
 import { readRecords, RECORD_TABLES } from '../records/recordRepository';
 import { type DataRecord, RECORD_TYPES } from '../records/recordSchema';
 
-const ROWS_PER_ENQUEUE = 2000;
+const ROWS_PER_ENQUEUE = 500;
 
 export type RecordVersion = Pick<SyncQueueEntry, 'id' | 'updatedAt'>;
 
@@ -38,10 +38,10 @@ export function dequeueRecords(tx: SqlExecutor, versions: readonly RecordVersion
   return tx.execute(
     `DELETE FROM sync_queue WHERE rowid IN (
        SELECT entry.rowid FROM json_each(?) AS version
-       CROSS JOIN sync_queue AS entry ON entry.id = version.key
-       WHERE entry.updated_at <= version.value
+       CROSS JOIN sync_queue AS entry ON entry.id = version.value ->> 0
+       WHERE entry.updated_at <= version.value ->> 1
      )`,
-    [JSON.stringify(Object.fromEntries(versions.map(({ id, updatedAt }) => [id, updatedAt])))],
+    [JSON.stringify(versions.map(({ id, updatedAt }) => [id, updatedAt]))],
   );
 }
 

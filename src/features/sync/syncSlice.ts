@@ -57,7 +57,7 @@ const syncSlice = createSlice({
     summaryLoaded(state, { payload }: PayloadAction<SyncSummary>) {
       state.summary = copyWithStructuralSharing(original(state)?.summary, payload);
     },
-    progressChanged(state, { payload }: PayloadAction<SyncProgress>) {
+    progressChanged(state, { payload }: PayloadAction<SyncProgress | null>) {
       state.progress = payload;
     },
     syncRequested(state) {
@@ -70,11 +70,14 @@ const syncSlice = createSlice({
       Object.assign(state, payload, { progress: null });
     },
   },
-  selectors: { selectSyncStatus: state => state },
+  selectors: {
+    selectSyncStatus: state => state,
+    selectIsDownloading: state => state.progress?.phase === 'download',
+  },
 }).injectInto(rootReducer);
 
 export const { summaryLoaded, progressChanged, syncRequested, attemptFinished } = syncSlice.actions;
-export const { selectSyncStatus } = syncSlice.selectors;
+export const { selectSyncStatus, selectIsDownloading } = syncSlice.selectors;
 
 export function useSyncStatus(): SyncStatus {
   return useSelector(selectSyncStatus);

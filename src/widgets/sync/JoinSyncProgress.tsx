@@ -16,7 +16,7 @@ export function JoinSyncProgress() {
   const { showToast } = useToast();
   const status = useSyncStatus();
   const { title, details } = useSyncStatusText();
-  const heading = status.progress ? title : t('status.connecting');
+  const heading = status.progress ? title : t('status.download');
   const hasLeft = useRef(false);
   useAnnouncement(heading);
 
