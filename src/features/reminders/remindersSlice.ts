@@ -65,6 +65,7 @@ const remindersSlice = createSlice({
   selectors: {
     selectReminders: state => state,
     selectDeliveryAccess: state => state.access,
+    selectHasPermission: state => state.access?.permission === 'granted',
     selectScheduledThrough: state => state.scheduledThrough,
     selectHasSchedulingFailed: state => state.hasSchedulingFailed,
     selectTestStatus: state => state.testStatus,
@@ -76,6 +77,7 @@ export const { remindersUpdated } = remindersSlice.actions;
 export const {
   selectReminders,
   selectDeliveryAccess,
+  selectHasPermission,
   selectScheduledThrough,
   selectHasSchedulingFailed,
   selectTestStatus,

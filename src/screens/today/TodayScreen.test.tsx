@@ -104,6 +104,13 @@ describe('Today', () => {
     expect(screen.getByRole('button', { name: /^Review 1 missed dose/ })).toBeOnTheScreen();
   });
 
+  it('offers no extra reminder without the notification permission', async () => {
+    const app = await renderApp({ scenario: 'two-doses', permission: 'denied' });
+    await app.press(/^08:00, Metformin/);
+    expect(screen.getByRole('button', { name: 'Taken' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Remind me at…' })).toBeNull();
+  });
+
   it('names the day of a cycle’s break', async () => {
     await renderApp({ scenario: 'cycle-break' });
     expect(screen.getByText('Drospirenone: Break day 4 of 7')).toBeOnTheScreen();
@@ -125,12 +132,12 @@ describe('Today', () => {
   });
 });
 
-describe('two taps on different check buttons', () => {
+describe('two taps on different controls', () => {
   let timeStamp = 0;
 
-  async function tapCheckButton(app: RenderedApp, name: string, pageY: number, delayMs: number) {
+  async function tapButton(app: RenderedApp, name: string, pageY: number, delayMs: number) {
     timeStamp += delayMs;
-    const button = screen.getByRole('button', { name: `Mark ${name} at 08:00 as taken` });
+    const button = screen.getByRole('button', { name });
     await app.perform(() =>
       fireEvent.press(button, { nativeEvent: { pageX: 350, pageY }, timeStamp }),
     );
@@ -142,9 +149,16 @@ describe('two taps on different check buttons', () => {
     { kind: 'with a pause log both doses', distance: 0, delayMs: DOUBLE_TAP_MS, expected: 'taken' },
   ])('$kind', async ({ distance, delayMs, expected }) => {
     const app = await renderApp({ scenario: 'due-together', now: '2027-06-10T08:05' });
-    await tapCheckButton(app, 'Metformin', 300, DOUBLE_TAP_MS);
-    await tapCheckButton(app, 'Ramipril', 300 + distance, delayMs);
+    await tapButton(app, 'Mark Metformin at 08:00 as taken', 300, DOUBLE_TAP_MS);
+    await tapButton(app, 'Mark Ramipril at 08:00 as taken', 300 + distance, delayMs);
     expect((await readStatuses(app)).slice(0, 2)).toEqual(['taken', expected]);
+  });
+
+  it('at one position open a sheet without logging its dose', async () => {
+    const app = await renderApp({ scenario: 'two-doses' });
+    await tapButton(app, 'Log Metformin at 20:00', 700, DOUBLE_TAP_MS);
+    await tapButton(app, 'Taken', 700, 300);
+    expect(await readStatuses(app)).toEqual(['pending', 'pending']);
   });
 });
 

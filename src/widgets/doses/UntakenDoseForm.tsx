@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import type { DoseEvent } from '../../features/doses/doseEvent';
 import { canSnooze } from '../../features/doses/snoozeTime';
@@ -10,12 +11,13 @@ import { isChoiceInFuture, type TakenTimeChoice } from '../../features/doses/tak
 import { isJustAfterMidnight } from '../../features/doses/todaySummary';
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { Medication } from '../../features/medications/medicationSchema';
-import { usePausedMedicationIds } from '../billing/usePausedMedicationIds';
+import { selectHasPermission } from '../../features/reminders/remindersSlice';
 import { getDatePart } from '../../shared/datetime/localDateTime';
 import { useNow } from '../../shared/store/clockSlice';
 import { Button } from '../../shared/ui/Button';
 import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
 import { SplitRow } from '../../shared/ui/SplitRow';
+import { usePausedMedicationIds } from '../billing/usePausedMedicationIds';
 import { SnoozeControl } from './SnoozeControl';
 import { TakenTimeField } from './TakenTimeField';
 import type { DoseSheetActions } from './useDoseSheetActions';
@@ -28,6 +30,7 @@ export function UntakenDoseForm({ event, medication, actions }: UntakenDoseFormP
   const formatter = useFormatter();
   const now = useNow();
   const isPaused = usePausedMedicationIds().includes(medication.id);
+  const hasPermission = useSelector(selectHasPermission);
   const [choice, setChoice] = useState<TakenTimeChoice>({ kind: 'now' });
   const [isConfirming, setIsConfirming] = useState(false);
   const isLaterDay = getDatePart(event.scheduledAt) > now.date && !isJustAfterMidnight(event, now);
@@ -35,7 +38,7 @@ export function UntakenDoseForm({ event, medication, actions }: UntakenDoseFormP
 
   return (
     <>
-      {medication.active && !isPaused && canSnooze(event, now) && (
+      {hasPermission && medication.active && !isPaused && canSnooze(event, now) && (
         <SnoozeControl event={event} save={actions.save} />
       )}
       <TakenTimeField value={choice} onChange={setChoice} scheduledAt={event.scheduledAt} />

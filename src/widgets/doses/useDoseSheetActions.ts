@@ -7,6 +7,7 @@ import { useFormatter } from '../../features/localization/useFormatter';
 import type { LocalDateTime } from '../../shared/datetime/types';
 import { useToday } from '../../shared/store/clockSlice';
 import type { AppThunk } from '../../shared/store/thunk';
+import { isSecondTap } from '../../shared/ui/doubleTap';
 import { useDoseFeedback } from './useDoseFeedback';
 import { useSheetSave } from './useSheetSave';
 
@@ -18,12 +19,16 @@ export function useDoseSheetActions(event: DoseEvent, name: string, onDone: () =
   const { showUndoToast } = useDoseFeedback();
   const { save, hasFailed } = useSheetSave();
 
-  function commitAction(
+  async function commitAction(
     change: AppThunk<string[]>,
     message: string,
     actionLabel?: string,
   ): Promise<void> {
-    return save(change, changedIds => {
+    // A double tap on a check button opens the sheet under the second tap.
+    if (isSecondTap()) {
+      return;
+    }
+    await save(change, changedIds => {
       onDone();
       if (changedIds.length > 0) {
         showUndoToast(message, restoreDoseStatus(event), actionLabel);

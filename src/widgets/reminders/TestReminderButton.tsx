@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { TEST_DELAY_SECONDS } from '../../features/reminders/planTestTriggers';
-import { selectDeliveryAccess, selectTestStatus } from '../../features/reminders/remindersSlice';
+import { selectHasPermission, selectTestStatus } from '../../features/reminders/remindersSlice';
 import { requestTestReminder } from '../../features/reminders/reminderThunks';
 import { useAppDispatch } from '../../shared/store/thunk';
 import { Button } from '../../shared/ui/Button';
@@ -14,7 +14,7 @@ export function TestReminderButton({ isPrimary }: { isPrimary: boolean }) {
   const { t } = useTranslation('reminders');
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
-  const hasPermission = useSelector(selectDeliveryAccess)?.permission === 'granted';
+  const hasPermission = useSelector(selectHasPermission);
   const status = useSelector(selectTestStatus);
   const [isAwaitingResult, setIsAwaitingResult] = useState(false);
 
