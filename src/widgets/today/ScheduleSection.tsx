@@ -15,14 +15,18 @@ import { DoseGroupRow } from './DoseGroupRow';
 
 /** Logged doses keep their position. The doses of one time are divided only at large text. */
 export function ScheduleSection({ doses }: { doses: readonly DoseEvent[] }) {
-  const { t } = useTranslation('today');
+  const { t } = useTranslation(['today', 'common']);
   const isLargeText = useIsLargeText();
   const addMedication = useAddMedication();
   const groups = groupDosesByTime(doses, useNow());
   return (
     <Section
       title={t('sections.schedule')}
-      action={{ label: t('addMedication'), onPress: addMedication }}
+      action={{
+        label: t(isLargeText ? 'common:add' : 'addMedication'),
+        accessibilityLabel: t('addMedication'),
+        onPress: addMedication,
+      }}
     >
       <Card>
         {groups.map(group => (
