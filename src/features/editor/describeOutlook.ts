@@ -6,9 +6,9 @@ import { i18n } from '../localization/i18n';
 import type { Medication } from '../medications/medicationSchema';
 import { getLastDate } from '../schedules/planPosition';
 import { findNextSlots } from '../schedules/revisionTimeline';
-import { isSameRule, previewRevisions, requiresStartChoice } from '../schedules/scheduleEdit';
+import { isSameRule, previewRevisions } from '../schedules/scheduleEdit';
 import type { ScheduleRule } from '../schedules/scheduleSchema';
-import { findDosesAround } from './startChoice';
+import { findDosesAround, shouldAskForStart } from './startChoice';
 
 /** Why `rule` has no dose from `today` on. Null when it has one, or needs none. */
 export function describeEmptySchedule(rule: ScheduleRule, today: LocalDate): string | null {
@@ -36,7 +36,7 @@ export function describeOutlook(
     return i18n.t('editor:outlook.asNeeded');
   }
   const storedRevisions = medication?.revisions ?? [];
-  if (requiresStartChoice(storedRevisions, rule, now)) {
+  if (medication && shouldAskForStart({ medication, events, rule, now })) {
     return i18n.t('editor:outlook.startChoice');
   }
   const isUnchanged = medication && isSameRule(medication.schedule.rule, rule);

@@ -5,7 +5,12 @@ import type { Dose } from '../doses/doseEvent';
 import { toPendingDose } from '../doses/projectDoses';
 import { generateSlots } from '../schedules/generateSlots';
 import type { ScheduleRule } from '../schedules/scheduleSchema';
-import { findSafestStart, previewStart, type ScheduleChange } from './startChoice';
+import {
+  findSafestStart,
+  previewStart,
+  type ScheduleChange,
+  shouldAskForStart,
+} from './startChoice';
 
 const START_DATE = '2027-06-01';
 
@@ -81,5 +86,29 @@ test('previews the last dose of the old schedule before a later start', () => {
   expect(previewStart(change, '2027-07-01')).toMatchObject({
     lastDose: { scheduledAt: '2027-06-30T08:00' },
     nextDoses: [{ scheduledAt: '2027-07-01T20:00' }, { scheduledAt: '2027-07-02T20:00' }],
+  });
+});
+
+describe('with next Monday’s dose logged as taken in advance', () => {
+  function buildWeeklyChange(newFields: Partial<ScheduleRule>): ScheduleChange {
+    const change = buildChange({ type: 'weekdays', weekdays: [1] }, newFields, '2027-06-10T12:00');
+    return { ...change, events: change.events.map(event => ({ ...event, status: 'taken' })) };
+  }
+
+  test.each([0, 2])('asks when the dose moves to weekday %d', weekday => {
+    expect(shouldAskForStart(buildWeeklyChange({ weekdays: [weekday] }))).toBe(true);
+  });
+
+  test('does not ask when only its time changes', () => {
+    expect(shouldAskForStart(buildWeeklyChange({ times: ['09:00'] }))).toBe(false);
+  });
+
+  test.each([
+    [0, '2027-06-20T08:00'],
+    [2, '2027-06-22T08:00'],
+  ])('the safest start for weekday %d has its next dose at %s', (weekday, expected) => {
+    const change = buildWeeklyChange({ weekdays: [weekday] });
+    const { nextDoses } = previewStart(change, findSafestStart(change));
+    expect(nextDoses[0]?.scheduledAt).toBe(expected);
   });
 });

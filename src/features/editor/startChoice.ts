@@ -10,7 +10,7 @@ import { type Dose, isConfirmed } from '../doses/doseEvent';
 import { projectDoses } from '../doses/projectDoses';
 import { generateSlots } from '../schedules/generateSlots';
 import { findNextSlots, getSlotDateTime, type RevisionTiming } from '../schedules/revisionTimeline';
-import { previewRevisions } from '../schedules/scheduleEdit';
+import { isSameRule, previewRevisions, requiresStartChoice } from '../schedules/scheduleEdit';
 import { SCHEDULE_LIMITS, type ScheduleRule } from '../schedules/scheduleSchema';
 
 /** `events` are the medication's stored events, from its last one before today onwards. */
@@ -27,6 +27,32 @@ export type StartsOn = LocalDate | null;
 export type StartPreview = { lastDose: Dose | null; nextDoses: Dose[] };
 
 const NEXT_DOSE_COUNT = 2;
+
+/**
+ * The latest future date that has a dose logged as taken in advance, but no slot in the new rule.
+ * That dose stands in for no slot, so the new rule's nearest one would repeat it.
+ */
+function findUnmatchedTakenDate({ events, rule, now }: ScheduleChange): LocalDate | undefined {
+  return events
+    .filter(event => event.status === 'taken')
+    .map(event => getDatePart(event.scheduledAt))
+    .filter(date => date > getDatePart(now))
+    .filter(date => generateSlots(rule, { from: date, to: date }).length === 0)
+    .pop();
+}
+
+/** `requiresStartChoice`, extended to the doses that were logged in advance. */
+export function shouldAskForStart(change: ScheduleChange): boolean {
+  const { medication, rule, now } = change;
+  const latest = medication.revisions[medication.revisions.length - 1];
+  if (!latest || latest.suspended || isSameRule(latest.rule, rule)) {
+    return false;
+  }
+  return (
+    requiresStartChoice(medication.revisions, rule, now) ||
+    (rule.type !== 'asNeeded' && findUnmatchedTakenDate(change) !== undefined)
+  );
+}
 
 /** The next unconfirmed doses at or after `start`, and the dose that precedes them. */
 export function findDosesAround(
@@ -101,7 +127,11 @@ export function findSafestStart(change: ScheduleChange): StartsOn {
   const datesAfterNextDose = [medication.revisions, previewRevisions([], rule, now)]
     .flatMap(revisions => findNextSlots(revisions, now, 1))
     .map(slot => addDays(slot.date, 1));
-  const candidates = [null, addDays(getDatePart(now), 1), ...datesAfterNextDose.sort()];
+  const takenDate = findUnmatchedTakenDate(change);
+  const laterDates = [addDays(takenDate ?? getDatePart(now), 1), ...datesAfterNextDose].sort();
+  const candidates = takenDate
+    ? laterDates.filter(date => date > takenDate)
+    : [null, ...laterDates];
   const deviations = candidates.map(startsOn => measureGapDeviation(change, startsOn));
   return candidates[deviations.indexOf(Math.min(...deviations))] ?? null;
 }

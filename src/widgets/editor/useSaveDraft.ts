@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { preserveStoredRule } from '../../features/editor/draftSchema';
 import { saveMedicationEdit } from '../../features/editor/saveMedicationEdit';
-import type { StartsOn } from '../../features/editor/startChoice';
+import { useRecentDoseEvents } from '../../features/editor/recentDoseEvents';
+import { shouldAskForStart, type StartsOn } from '../../features/editor/startChoice';
 import { useFormatter } from '../../features/localization/useFormatter';
 import { PlusRequiredError } from '../../features/medications/freeTier';
 import type { Medication, MedicationInput } from '../../features/medications/medicationSchema';
 import { createMedication } from '../../features/medications/saveMedication';
-import { requiresStartChoice } from '../../features/schedules/scheduleEdit';
 import { readClock } from '../../shared/datetime/clockReading';
 import { useServices } from '../../shared/services/ServicesContext';
+import { skipToken } from '../../shared/store/defineQuery';
 import { useAppDispatch } from '../../shared/store/thunk';
 import { useToast } from '../../shared/ui/toast/useToast';
 import { useRequirePlus } from '../billing/useRequirePlus';
@@ -32,6 +33,7 @@ export function useSaveDraft(form: DraftForm, medication: Medication | undefined
   const formatter = useFormatter();
   const requirePlus = useRequirePlus();
   const { showToast } = useToast();
+  const events = useRecentDoseEvents(medication?.id ?? skipToken).data ?? [];
   const [saveStatus, setSaveStatus] = useState<SaveStatus>('idle');
   // Stays set after a successful write, because Save can be pressed while the screen slides out.
   const isWriteStartedRef = useRef(false);
@@ -68,7 +70,8 @@ export function useSaveDraft(form: DraftForm, medication: Medication | undefined
     const rule = preserveStoredRule(input.rule, medication?.schedule.rule, formatter);
     const { startsOn } = request;
     const now = readClock(clock).dateTime;
-    if (startsOn === undefined && requiresStartChoice(medication?.revisions ?? [], rule, now)) {
+    const change = medication && { medication, events, rule, now };
+    if (startsOn === undefined && change && shouldAskForStart(change)) {
       request.onStartChoiceRequired?.();
       return;
     }
