@@ -66,7 +66,6 @@ export function buildDosePhases(
   const thresholds = [
     dayStart,
     getLater(dayStart, toWallClockThreshold(instant - QUICK_LOG_LEAD_MS, timeZone)),
-    scheduledAt,
     toWallClockThreshold(instant, timeZone),
     toWallClockThreshold(getMissedInstant(scheduledAt, timeZone), timeZone),
     midnight,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectReminderProblems } from '../../features/reminders/reminderProblems';
 import { selectDeliveryAccess } from '../../features/reminders/remindersSlice';
 import { spacing } from '../../shared/theme/metrics';
 import { Banner } from '../../shared/ui/Banner';
@@ -11,13 +10,15 @@ import { EmptyState } from '../../shared/ui/EmptyState';
 import { Gutter } from '../../shared/ui/Gutter';
 import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { SkeletonList } from '../../shared/ui/SkeletonList';
+import { LapseBanner } from '../../widgets/billing/LapseBanner';
 import { ReminderChecklist } from '../../widgets/reminders/ReminderChecklist';
 import { TestReminderButton } from '../../widgets/reminders/TestReminderButton';
+import { useReminderProblemCount } from '../../widgets/reminders/useReminderProblemCount';
 
 export function ReminderCheckScreen() {
   const { t } = useTranslation('reminders');
   const access = useSelector(selectDeliveryAccess);
-  const problemCount = useSelector(selectReminderProblems).length;
+  const problemCount = useReminderProblemCount();
 
   if (!access && problemCount === 0) {
     return (
@@ -39,6 +40,7 @@ export function ReminderCheckScreen() {
         message={t(problemCount > 0 ? 'check.problemMessage' : 'check.allSetMessage')}
         style={styles.summary}
       />
+      <LapseBanner />
       <ReminderChecklist />
       <Gutter>
         <TestReminderButton isPrimary={problemCount === 0} />

@@ -137,3 +137,10 @@ test('an action that opens the app shows its result, with Undo', async () => {
 
   expect(screen.getByLabelText('0 of 2 doses taken')).toBeOnTheScreen();
 });
+
+test('Reminder check needs attention while a lapse pauses reminders', async () => {
+  const app = await renderApp({ scenario: 'lapsed' });
+  await app.press('Settings');
+  await app.press(/^Reminder check, Needs attention/i);
+  expect(screen.getByText(/^Reminders are paused for/)).toBeOnTheScreen();
+});

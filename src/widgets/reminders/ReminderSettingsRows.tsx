@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { describeSound } from '../../features/reminders/describeSound';
-import { selectReminderProblems } from '../../features/reminders/reminderProblems';
 import { selectDeliveryAccess } from '../../features/reminders/remindersSlice';
 import { useSetting } from '../../features/settings/settingsSlice';
 import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
+import { useReminderProblemCount } from './useReminderProblemCount';
 
 /** `children` are further rows of the same card. */
 export function ReminderSettingsRows({ children }: PropsWithChildren) {
   const { t } = useTranslation('reminders');
   const navigation = useNavigation();
-  const hasProblems = useSelector(selectReminderProblems).length > 0;
+  const hasProblems = useReminderProblemCount() > 0;
   const isChecked = useSelector(selectDeliveryAccess) !== null || hasProblems;
   const defaultSound = useSetting('defaultSound');
 
