@@ -13,7 +13,7 @@ function RejectedFile({ fileName, error }: Extract<RestoreStep, { name: 'rejecte
   const title = t(`errors.${error.code}.title`);
   const cause = t(`errors.${error.code}.message`, {
     name: fileName,
-    path: error.path,
+    path: error.path.split('.').join(' › '),
     maxSize: MAX_BACKUP_MEGABYTES,
   });
   useAnnouncement(title);

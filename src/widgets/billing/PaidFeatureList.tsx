@@ -17,7 +17,7 @@ export function PaidFeatureList({ leadingFeature }: { leadingFeature?: PaidFeatu
   const otherFeatures = PAID_FEATURES.filter(feature => !describedFeatures.includes(feature));
 
   return (
-    <View style={styles.list}>
+    <View style={leadingFeature ? styles.compactList : styles.list}>
       {describedFeatures.map(feature => (
         <FeatureRow
           key={feature}
@@ -40,6 +40,7 @@ export function PaidFeatureList({ leadingFeature }: { leadingFeature?: PaidFeatu
 
 const styles = StyleSheet.create({
   list: { gap: spacing.lg },
+  compactList: { gap: spacing.md },
   compactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl, paddingLeft: 10 },
   compactTitle: { flex: 1 },
 });

@@ -41,9 +41,9 @@ export function PurchaseActions({ flow, onClose }: { flow: PurchaseFlow; onClose
     <>
       <View style={styles.divider} />
       <ProductPicker flow={flow} />
-      {selectedProduct && (
+      {!loadErrorCode && (
         <Text variant="label" tone="secondary" isCentered style={styles.summary}>
-          {t(`products.${selectedProduct.period}.summary`, { price: selectedProduct.displayPrice })}
+          {selectedProduct ? t(`products.${selectedProduct.period}.summary`, { price: selectedProduct.displayPrice }) : t('products.loading')}
         </Text>
       )}
       {notice && <NoticeBanner notice={notice} />}
