@@ -5,6 +5,7 @@ import { useMissedDoses } from '../../features/history/historyQueries';
 import { MISSED_REVIEW_DAYS } from '../../features/history/historyRanges';
 import { useFormatter } from '../../features/localization/useFormatter';
 import type { ScreenProps } from '../../shared/navigation/routes';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
@@ -16,6 +17,7 @@ import { BulkLogDialog, type BulkLogRequest } from '../../widgets/history/BulkLo
 export function MissedReviewScreen({ navigation }: ScreenProps<'MissedReview'>) {
   const { t } = useTranslation(['calendar', 'common']);
   const { formatCount } = useFormatter();
+  const isLargeText = useIsLargeText();
   const { data: doses, isError, retry } = useMissedDoses();
   const [request, setRequest] = useState<BulkLogRequest | null>(null);
   const listedDoses = isError ? [] : doses ?? [];
@@ -23,6 +25,14 @@ export function MissedReviewScreen({ navigation }: ScreenProps<'MissedReview'>) 
   function requestSkipAll() {
     setRequest({ status: 'skipped', eventIds: listedDoses.map(({ id }) => id), date: null });
   }
+
+  const skipAllButton = listedDoses.length > 1 && (
+    <Button
+      variant="secondary"
+      label={t('review.skipEverything', { value: formatCount(listedDoses.length) })}
+      onPress={requestSkipAll}
+    />
+  );
 
   function renderContent() {
     if (isError) {
@@ -32,7 +42,13 @@ export function MissedReviewScreen({ navigation }: ScreenProps<'MissedReview'>) 
       return <SkeletonList rowCount={5} />;
     }
     if (doses.length > 0) {
-      return <MissedDoseList doses={doses} onLogDay={setRequest} />;
+      return (
+        <MissedDoseList
+          doses={doses}
+          headerAction={isLargeText && skipAllButton}
+          onLogDay={setRequest}
+        />
+      );
     }
     return (
       <EmptyState
@@ -48,15 +64,7 @@ export function MissedReviewScreen({ navigation }: ScreenProps<'MissedReview'>) 
     <StackScreen
       title={t('review.title')}
       isScrollable={listedDoses.length === 0}
-      footer={
-        listedDoses.length > 1 && (
-          <Button
-            variant="secondary"
-            label={t('review.skipEverything', { value: formatCount(listedDoses.length) })}
-            onPress={requestSkipAll}
-          />
-        )
-      }
+      footer={!isLargeText && skipAllButton}
     >
       {renderContent()}
       {request && <BulkLogDialog request={request} onClose={() => setRequest(null)} />}

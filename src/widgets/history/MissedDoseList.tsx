@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -21,11 +21,12 @@ import { DayGroupRow } from './DayGroupRow';
 type MissedDoseListProps = {
   /** Ordered by time. */
   doses: readonly DoseEvent[];
+  headerAction?: ReactNode;
   onLogDay(request: BulkLogRequest): void;
 };
 
 /** Groups `doses` by day, newest day first. */
-export function MissedDoseList({ doses, onLogDay }: MissedDoseListProps) {
+export function MissedDoseList({ doses, headerAction, onLogDay }: MissedDoseListProps) {
   const { t } = useTranslation('calendar');
   const formatter = useFormatter();
   const today = useToday();
@@ -73,6 +74,7 @@ export function MissedDoseList({ doses, onLogDay }: MissedDoseListProps) {
           <Text variant="label" tone="secondary">
             {t('review.hint')}
           </Text>
+          {headerAction && <View style={styles.headerAction}>{headerAction}</View>}
         </View>
       }
       renderSectionHeader={({ section }) => renderDayHeader(section.key, section.data)}
@@ -87,5 +89,6 @@ export function MissedDoseList({ doses, onLogDay }: MissedDoseListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.lg },
+  headerAction: { paddingTop: spacing.sm },
   summary: { gap: 2, paddingHorizontal: spacing.inset, paddingVertical: spacing.xs },
 });

@@ -57,11 +57,11 @@ export function MedicationCard({ medication, actions, ...counts }: MedicationCar
         <View style={styles.text}>
           <Text variant="bodyMedium">{name}</Text>
           <Text variant="label" tone="secondary">
-            {t('summary', { amount, schedule })}
+            {t(isLargeText ? 'stackedSummary' : 'summary', { amount, schedule })}
           </Text>
           <MedicationTags tags={tags} />
         </View>
-        <Icon icon={ChevronRight} />
+        {!isLargeText && <Icon icon={ChevronRight} />}
       </View>
       {pills.length > 0 && (
         <SplitRow>

@@ -60,9 +60,8 @@ export function MedicationDetails({ medication, actions }: MedicationDetailsProp
         </Gutter>
       )}
       <ScheduleCard medication={medication} state={state} history={history} />
-      {active && medication.supply && <SupplyCard medicationId={id} />}
+      {active && <SupplyCard medicationId={id} />}
       {renderHistory()}
-      {active && !medication.supply && <SupplyCard medicationId={id} />}
       <Section title={t('detail.actions')}>
         <Card>
           {active && !isAsNeeded && (
