@@ -21,7 +21,7 @@ test.each([
     { type: 'interval', intervalDays: 3, startDate: '2027-06-11' },
   ],
   ['Every day at 08:00, until 5 Jan 2028', { endDate: '2028-01-05' }],
-  ['21 active days, 7 placebo at 08:00', CYCLE],
+  ['21 active and 7 placebo days at 08:00', CYCLE],
   ['Every day at 08:00 (2 tablets) and 20:00 (1 tablet)', TIME_AMOUNTS],
   ['As needed', { type: 'asNeeded', times: [] }],
 ])('describeSchedule gives "%s"', (expected, rule) => {
