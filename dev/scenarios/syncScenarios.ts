@@ -62,6 +62,8 @@ export const syncScenarios = {
   },
   'sync-on': async services => void (await seedConnection(services)),
   'sync-offline': async services => (await seedConnection(services)).setOffline(true),
+  'sync-stale': async services =>
+    (await seedConnection(services, { hasOtherDevices: true })).setOffline(true),
   async 'sync-deleted'(services) {
     const { server } = await seedConnection(services);
     server.deleteStore(deriveStoreKeys(SCENARIO_SECRET).storeKey);

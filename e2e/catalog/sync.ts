@@ -50,6 +50,7 @@ export const entries: CatalogEntry[] = [
     page.getByRole('switch', { name: 'Sync this phone' }).click(),
   ),
   createEntry('sync-offline', 'sync-offline', openSyncSettings),
+  createEntry('sync-stale-banner', 'sync-stale'),
   createEntry('sync-problems', 'sync-problems', openSyncSettings),
   createEntry('sync-store-deleted', 'sync-deleted', openSyncIntroduction),
   createEntry('sync-delete', 'sync-on', ...deleteSteps),

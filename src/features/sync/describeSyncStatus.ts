@@ -1,4 +1,5 @@
 import type { ClockReading } from '../../shared/datetime/clockReading';
+import { MS_PER_MINUTE } from '../../shared/datetime/localDateTime';
 import { toLocalDateTime } from '../../shared/datetime/resolveInstant';
 import type { Formatter } from '../localization/formatter';
 import { i18n } from '../localization/i18n';
@@ -9,6 +10,9 @@ export type SyncStatusText = {
   title: string;
   details: string[];
 };
+
+/** A shorter outage is not reported on Today. */
+const STALE_AFTER_MS = 5 * MS_PER_MINUTE;
 
 const FAILURE_KEYS = {
   network: 'offline',
@@ -30,6 +34,33 @@ function describeProgress(progress: SyncProgress, formatter: Formatter): string 
       });
 }
 
+function describeLastSync(lastSyncedAt: number, now: ClockReading, formatter: Formatter): string {
+  const dateTime = toLocalDateTime(lastSyncedAt, now.timeZone);
+  const time = formatter.formatRelativeDateTime(dateTime, now.date, true);
+  return i18n.t('sync:status.lastSynced', { time });
+}
+
+/** Why this device may lack another device's changes. Null when it is current, or the only one. */
+export function describeStaleSync(
+  { summary, progress, failure }: SyncStatus,
+  now: ClockReading,
+  formatter: Formatter,
+): string | null {
+  if (progress?.phase === 'download') {
+    return i18n.t('sync:status.download');
+  }
+  if (!failure || !summary?.hasOtherDevices) {
+    return null;
+  }
+  const { lastSyncedAt } = summary;
+  if (lastSyncedAt === null) {
+    return i18n.t('sync:status.failed');
+  }
+  return now.instant - lastSyncedAt >= STALE_AFTER_MS
+    ? describeLastSync(lastSyncedAt, now, formatter)
+    : null;
+}
+
 /** The status line while sync is on. */
 export function describeSyncStatus(
   { summary, progress, failure }: SyncStatus,
@@ -48,9 +79,7 @@ export function describeSyncStatus(
     details.push(i18n.t('sync:status.queued', { count: queuedCount, formattedCount }));
   }
   if (lastSyncedAt !== null) {
-    const dateTime = toLocalDateTime(lastSyncedAt, now.timeZone);
-    const time = formatter.formatRelativeDateTime(dateTime, now.date, true);
-    details.push(i18n.t('sync:status.lastSynced', { time }));
+    details.push(describeLastSync(lastSyncedAt, now, formatter));
   }
 
   if (failure) {

@@ -16,6 +16,7 @@ export function loadSyncSummary(): AppThunk {
       return {
         serverUrl: getServerUrl(state, appInfo),
         connectionId: state.connectionId,
+        hasOtherDevices: state.hasOtherDevices,
         isCodeSaved: state.isCodeSaved,
         stopReason: state.stopReason,
         lastSyncedAt: checkpoint?.lastSyncedAt ?? null,

@@ -20,7 +20,7 @@ async function commitPage(session: SyncSession, records: readonly EncryptedRecor
   return runConnectedTransaction(session, async tx => {
     const { hasChanges } = await storeDecodedRecords(tx, items, readClock(session.services.clock));
     const pageCount = (await readSyncState(tx)).pageCount + 1;
-    await updateSyncState(tx, { pageCount });
+    await updateSyncState(tx, { pageCount, ...(hasChanges ? { hasOtherDevices: true } : {}) });
     return { hasChanges, pageCount };
   });
 }

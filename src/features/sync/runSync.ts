@@ -15,7 +15,12 @@ import { getServerUrl, readSyncState, type StopReason, updateSyncState } from '.
 /** Turns sync off and forgets the store. The local data stays. */
 export async function disconnectStore(tx: SqlExecutor, stopReason: StopReason | null) {
   await writeSettings(tx, { syncEnabled: false });
-  await updateSyncState(tx, { connectionId: null, isCodeSaved: false, stopReason });
+  await updateSyncState(tx, {
+    connectionId: null,
+    hasOtherDevices: false,
+    isCodeSaved: false,
+    stopReason,
+  });
 }
 
 /** Without a valid checkpoint, nothing is known about the store, so everything is queued. */

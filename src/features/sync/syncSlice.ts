@@ -10,6 +10,7 @@ import type { StopReason } from './syncState';
 export type SyncSummary = {
   serverUrl: string | null;
   connectionId: string | null;
+  hasOtherDevices: boolean;
   isCodeSaved: boolean;
   stopReason: StopReason | null;
   lastSyncedAt: number | null;

@@ -15,6 +15,8 @@ export type SyncState = {
   connectionId: string | null;
   /** The number of pulled pages that this database has committed. */
   pageCount: number;
+  /** True once this device has joined the store, or a pull has changed its data. */
+  hasOtherDevices: boolean;
   /** Records on the server that failed decryption or validation. */
   unreadableIds: string[];
   /** The build that last tried to read the deferred records. */
@@ -27,6 +29,7 @@ const storedState = defineStoredValue<SyncState>('syncState', {
   serverUrl: null,
   connectionId: null,
   pageCount: 0,
+  hasOtherDevices: false,
   unreadableIds: [],
   deferredCheckBuild: null,
   isCodeSaved: false,

@@ -72,6 +72,7 @@ export function joinStore(secret: string, serverUrl: string): AppThunk<JoinResul
       updateSyncState(tx, {
         ...createConnection(),
         ...(isSameServer ? {} : { serverUrl }),
+        hasOtherDevices: true,
         isCodeSaved: true,
         stopReason: null,
       });

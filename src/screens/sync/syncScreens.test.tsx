@@ -138,3 +138,12 @@ describe('two active medications with one name', () => {
     expect(screen.queryByText(/listed more than once/)).toBeNull();
   });
 });
+
+test('Today warns about doses from another phone until sync succeeds', async () => {
+  const app = await renderApp({ scenario: 'sync-stale' });
+  expect(screen.getByText(/logged on another phone/)).toBeOnTheScreen();
+
+  app.services.syncApi.setOffline(false);
+  await app.advanceTimers(10_000);
+  expect(screen.queryByText(/logged on another phone/)).toBeNull();
+});
