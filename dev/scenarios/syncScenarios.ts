@@ -39,15 +39,29 @@ async function seedConnection(services: FakeServices, state: Partial<SyncState> 
   return installFakeSyncApi(services);
 }
 
-/** Every request of `operation` after the first `requestCount` stays pending. */
-function stallRequests(
+/** The store of `SCENARIO_SECRET`, with two pages of one record. */
+function installPagedStore(services: FakeServices) {
+  const server = createFakeSyncServer({ pageSize: 1 });
+  const records = ['first', 'second'].map(name => ({
+    id: getSeedMedicationId(name),
+    type: 'medication',
+    updatedAt: new Date(services.clock.getNow()).toISOString(),
+    payload: '',
+  }));
+  server.push(deriveStoreKeys(SCENARIO_SECRET).storeKey, records);
+  return installFakeSyncApi(services, server);
+}
+
+/** After `requestCount` requests of `interruptedOperation`, `createReply` answers. The default stalls. */
+function interruptRequests(
   syncApi: ReturnType<typeof createFakeSyncApi>,
-  stalledOperation: 'push' | 'pull',
+  interruptedOperation: 'push' | 'pull',
   requestCount: number,
+  createReply = () => new Promise<never>(() => {}),
 ) {
   let remainingCount = requestCount;
   syncApi.setInterceptor(async (operation, send) =>
-    operation === stalledOperation && remainingCount-- <= 0 ? new Promise(() => {}) : send(),
+    operation === interruptedOperation && remainingCount-- <= 0 ? createReply() : send(),
   );
 }
 
@@ -85,19 +99,16 @@ export const syncScenarios = {
   /** Turning sync on stops after the first batch. */
   async 'sync-stalled-upload'(services) {
     await seedTypical(services);
-    stallRequests(installFakeSyncApi(services), 'push', 1);
+    interruptRequests(installFakeSyncApi(services), 'push', 1);
   },
   /** Joining with `SCENARIO_SECRET` stops after the first page. */
   async 'sync-stalled-download'(services) {
-    const server = createFakeSyncServer({ pageSize: 1 });
-    const records = ['first', 'second'].map(name => ({
-      id: getSeedMedicationId(name),
-      type: 'medication',
-      updatedAt: new Date(services.clock.getNow()).toISOString(),
-      payload: '',
-    }));
-    server.push(deriveStoreKeys(SCENARIO_SECRET).storeKey, records);
-    stallRequests(installFakeSyncApi(services, server), 'pull', 2);
+    interruptRequests(installPagedStore(services), 'pull', 2);
+  },
+  /** Joining with `SCENARIO_SECRET` loses the connection after the first page. */
+  async 'sync-interrupted-download'(services) {
+    const createFailure = () => Promise.reject(new SyncApiError('network'));
+    interruptRequests(installPagedStore(services), 'pull', 2, createFailure);
   },
   async 'duplicate-names'(services) {
     await seedMedication(services, { rule: { times: ['08:00', '20:00'] } });

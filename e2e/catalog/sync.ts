@@ -89,6 +89,13 @@ export const entries: CatalogEntry[] = [
     enterCode(CODE),
     waitForText(/so far/),
   ),
+  createEntry(
+    'sync-join-interrupted',
+    'sync-interrupted-download',
+    ...joinSteps,
+    enterCode(CODE),
+    waitForText('Not everything has arrived'),
+  ),
   createEntry('duplicate-name-banner', 'duplicate-names'),
   createEntry('duplicate-name-sheet', 'duplicate-names', press('Archive one'), page =>
     page.getByRole('radio').last().click(),

@@ -29,7 +29,7 @@ async function restoreOnNewDevice(browser: Browser, code: string): Promise<Page>
   await openPreview(page, { now: NOW });
   await pressButton(page, 'I already have a code');
   await submitCode(page, code.toLowerCase());
-  await expect(page.getByText('Connected. Your data is on this phone.')).toBeVisible({
+  await expect(page.getByText('5 medications are back on this phone.')).toBeVisible({
     timeout: 60_000,
   });
   await pressButton(page, 'Allow notifications');

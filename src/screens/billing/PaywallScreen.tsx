@@ -10,11 +10,14 @@ import { PlusOffer } from '../../widgets/billing/PlusOffer';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation('billing');
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const hasPlus = useSetting('plus');
   const isFocused = useIsFocused();
   const feature = route.params?.feature;
   const shouldReturnToFeature = hasPlus && isFocused && feature !== undefined;
+
+  // An earlier toast would put its Undo button over the purchase button.
+  useEffect(() => hideToast(), [hideToast]);
 
   useEffect(() => {
     if (shouldReturnToFeature) {

@@ -12,6 +12,7 @@ import { joinStore } from '../../features/sync/syncThunks';
 import { useServices } from '../../shared/services/ServicesContext';
 import { useAppDispatch } from '../../shared/store/thunk';
 import { spacing } from '../../shared/theme/metrics';
+import { useIsLargeText } from '../../shared/theme/useIsLargeText';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { StackScreen } from '../../shared/ui/screen/StackScreen';
@@ -24,6 +25,7 @@ import { ServerAddressField } from '../../widgets/sync/ServerAddressField';
 export function JoinSyncScreen() {
   const { t } = useTranslation('sync');
   const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
   const { logger } = useServices();
   const { summary } = useSyncStatus();
   const [isJoined, setIsJoined] = useState(false);
@@ -79,7 +81,7 @@ export function JoinSyncScreen() {
             autoCorrect={false}
             spellCheck={false}
             returnKeyType="done"
-            inputStyle={styles.code}
+            inputStyle={[styles.code, isLargeText && styles.largeCode]}
           />
           <ServerAddressField control={control} name="serverUrl" onSubmit={submit} />
         </Card>
@@ -91,4 +93,5 @@ export function JoinSyncScreen() {
 const styles = StyleSheet.create({
   message: { paddingHorizontal: spacing.inset },
   code: { minHeight: 80, letterSpacing: 1 },
+  largeCode: { minHeight: 216 },
 });

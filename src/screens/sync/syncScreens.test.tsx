@@ -93,6 +93,18 @@ test('a successful join goes back', async () => {
   expect(screen.getByRole('switch', { name: 'Sync this phone' })).toBeChecked();
 });
 
+test('an interrupted join says so, and goes back when a retry succeeds', async () => {
+  const app = await openIntroduction('sync-interrupted-download');
+  await app.press('I already have a code');
+  await app.type('Recovery code', CODE);
+  await app.press('Connect');
+  expect(screen.getByText('Not everything has arrived')).toBeOnTheScreen();
+
+  app.services.syncApi.setInterceptor(null);
+  await app.advanceTimers(3000);
+  expect(screen.getByRole('switch', { name: 'Sync this phone' })).toBeChecked();
+});
+
 test('the status line shows waiting changes and the last sync while offline', async () => {
   const app = await renderApp({ scenario: 'sync-offline' });
   await app.press('Settings');

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
+import { selectIsOnboardingDone } from '../../features/settings/onboardingSlice';
 import { isRequestPending, useSyncStatus } from '../../features/sync/syncSlice';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Text } from '../../shared/ui/Text';
@@ -9,32 +11,49 @@ import { useToast } from '../../shared/ui/toast/useToast';
 import { useAnnouncement } from '../../shared/ui/useAnnouncement';
 import { useSyncStatusText } from './useSyncStatusText';
 
-/** Follows the first attempt after joining, then goes back. Leaving earlier does not stop it. */
+/** Goes back once an attempt has succeeded after joining. Leaving earlier does not stop the sync. */
 export function JoinSyncProgress() {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'common']);
   const navigation = useNavigation();
   const { showToast } = useToast();
+  const isOnboardingDone = useSelector(selectIsOnboardingDone);
   const status = useSyncStatus();
   const { title, details } = useSyncStatusText();
-  const heading = status.progress ? title : t('status.download');
+  const isRunning = isRequestPending(status) || status.progress !== null;
+  const isInterrupted = !isRunning && status.failure !== null;
+  const runningHeading = status.progress ? title : t('status.download');
+  const heading = isInterrupted ? t('join.interruptedTitle') : runningHeading;
   const hasLeft = useRef(false);
   useAnnouncement(heading);
 
-  useEffect(() => {
-    if (isRequestPending(status) || hasLeft.current) {
-      return;
-    }
+  const leaveScreen = useCallback(() => {
     hasLeft.current = true;
-    showToast(
-      status.failure
-        ? { message: t('join.interrupted') }
-        : { message: t('join.done'), tone: 'success' },
-    );
     if (navigation.isFocused()) {
       navigation.goBack();
     }
-  }, [navigation, showToast, status, t]);
+  }, [navigation]);
 
+  useEffect(() => {
+    if (isRunning || isInterrupted || hasLeft.current) {
+      return;
+    }
+    // Onboarding reports the result itself, and a toast would cover its permission button.
+    if (isOnboardingDone) {
+      showToast({ message: t('join.done'), tone: 'success' });
+    }
+    leaveScreen();
+  }, [isInterrupted, isOnboardingDone, isRunning, leaveScreen, showToast, t]);
+
+  if (isInterrupted) {
+    return (
+      <EmptyState
+        illustration="sync"
+        title={heading}
+        message={t('join.interrupted')}
+        action={{ label: t('common:continue'), onPress: leaveScreen }}
+      />
+    );
+  }
   return (
     <EmptyState illustration="sync" title={heading} message={t('join.wait')}>
       {status.progress && (
