@@ -10,6 +10,7 @@ import type { AppThunk } from '../../src/shared/store/thunk';
 import { createFakeDisplay } from '../fakes/createFakeDisplay';
 import { createTestApp, launchTestApp, type TestApp, type TestAppOptions } from './createTestApp';
 import { awaitWithFakeTimers } from './fakeTimers';
+import { findUnlabeledControls } from './findUnlabeledControls';
 import type { MedicationOverrides } from './medicationInputs';
 
 /** A write causes a refresh, which causes queries, whose results can mount more queries. */
@@ -55,6 +56,7 @@ async function perform<Result>(app: TestApp, action: () => Result): Promise<Awai
       jest.advanceTimersByTime(FRAME_MS);
     });
   }
+  expect(findUnlabeledControls(screen.UNSAFE_root)).toEqual([]);
   return result;
 }
 
@@ -119,7 +121,8 @@ async function mountApp(app: TestApp): Promise<RenderedApp> {
 
 /**
  * Renders the whole app on the fakes, with fake timers and reduced motion. The test fails on a
- * console warning, and on a logged error that `services.logger.takeErrors()` did not remove.
+ * console warning, on a control without a role or label, and on a logged error that
+ * `services.logger.takeErrors()` did not remove.
  */
 export async function renderApp(options: TestAppOptions = {}): Promise<RenderedApp> {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FrameLocator, Page } from '@playwright/test';
 
 import type {} from '../../dev/preview/PreviewHandle';
 import type { PreviewParams } from '../../dev/preview/previewParams';
@@ -54,7 +54,7 @@ export async function setTheme(page: Page, colorScheme: 'light' | 'dark') {
 }
 
 /** Confirms the open picker with an `HH:mm` or `YYYY-MM-DD` value. */
-export async function pickDateTime(page: Page, value: string) {
+export async function pickDateTime(page: Page | FrameLocator, value: string) {
   const input = page.getByTestId('date-time-picker');
   await input.fill(value);
   await input.press('Enter');
