@@ -19,6 +19,8 @@ import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { Section } from '../../shared/ui/Section';
 import { Text } from '../../shared/ui/Text';
 import { TextField } from '../../shared/ui/TextField';
+import { ErrorAnchor } from '../../widgets/inputs/ErrorAnchor';
+import { FormScreen } from '../../widgets/inputs/FormScreen';
 import { JoinSyncProgress } from '../../widgets/sync/JoinSyncProgress';
 import { ServerAddressField } from '../../widgets/sync/ServerAddressField';
 
@@ -61,32 +63,34 @@ export function JoinSyncScreen() {
     <Button label={t('join.submit')} isLoading={formState.isSubmitting} onPress={submit} />
   );
   return (
-    <StackScreen title={t('join.title')} footer={footer}>
+    <FormScreen title={t('join.title')} footer={footer} submitCount={formState.submitCount}>
       <Text tone="secondary" style={styles.message}>
         {t('join.message')}
       </Text>
       <Section footnote={t(summary?.connectionId ? 'join.replace' : 'join.merge')}>
         <Card variant="form">
-          <TextField
-            ref={field.ref}
-            label={t('code.title')}
-            hint={t('join.codeHint', { count: RECOVERY_CODE_LENGTH })}
-            error={fieldState.error?.message}
-            value={field.value}
-            onChangeText={field.onChange}
-            multiline
-            submitBehavior="blurAndSubmit"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            returnKeyType="done"
-            inputStyle={[styles.code, isLargeText && styles.largeCode]}
-          />
+          <ErrorAnchor isInvalid={fieldState.invalid}>
+            <TextField
+              ref={field.ref}
+              label={t('code.title')}
+              hint={t('join.codeHint', { count: RECOVERY_CODE_LENGTH })}
+              error={fieldState.error?.message}
+              value={field.value}
+              onChangeText={field.onChange}
+              multiline
+              submitBehavior="blurAndSubmit"
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+              spellCheck={false}
+              returnKeyType="done"
+              inputStyle={[styles.code, isLargeText && styles.largeCode]}
+            />
+          </ErrorAnchor>
           <ServerAddressField control={control} name="serverUrl" onSubmit={submit} />
         </Card>
       </Section>
-    </StackScreen>
+    </FormScreen>
   );
 }
 

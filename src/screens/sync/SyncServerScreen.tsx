@@ -15,9 +15,9 @@ import { spacing } from '../../shared/theme/metrics';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
-import { StackScreen } from '../../shared/ui/screen/StackScreen';
 import { Section } from '../../shared/ui/Section';
 import { Text } from '../../shared/ui/Text';
+import { FormScreen } from '../../widgets/inputs/FormScreen';
 import { ServerAddressField } from '../../widgets/sync/ServerAddressField';
 
 export function SyncServerScreen({ navigation, route }: ScreenProps<'SyncServer'>) {
@@ -47,7 +47,8 @@ export function SyncServerScreen({ navigation, route }: ScreenProps<'SyncServer'
 
   const label = turnsOnSync ? t('turnOn') : t('common:save');
   return (
-    <StackScreen
+    <FormScreen
+      submitCount={formState.submitCount}
       title={t('server.title')}
       footer={<Button label={label} isLoading={formState.isSubmitting} onPress={submit} />}
     >
@@ -69,7 +70,7 @@ export function SyncServerScreen({ navigation, route }: ScreenProps<'SyncServer'
           </Card>
         </Section>
       )}
-    </StackScreen>
+    </FormScreen>
   );
 }
 

@@ -2,6 +2,7 @@ import { type Control, type FieldValues, type Path, useController } from 'react-
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../shared/ui/TextField';
+import { ErrorAnchor } from '../inputs/ErrorAnchor';
 
 type ServerAddressFieldProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
@@ -17,20 +18,22 @@ export function ServerAddressField<Values extends FieldValues, Output>({
   const { t } = useTranslation('sync');
   const { field, fieldState } = useController({ control, name });
   return (
-    <TextField
-      ref={field.ref}
-      label={t('server.title')}
-      placeholder={t('server.placeholder')}
-      hint={t('server.hint')}
-      error={fieldState.error?.message}
-      value={field.value}
-      onChangeText={field.onChange}
-      onSubmitEditing={onSubmit}
-      keyboardType="url"
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      returnKeyType="go"
-    />
+    <ErrorAnchor isInvalid={fieldState.invalid}>
+      <TextField
+        ref={field.ref}
+        label={t('server.title')}
+        placeholder={t('server.placeholder')}
+        hint={t('server.hint')}
+        error={fieldState.error?.message}
+        value={field.value}
+        onChangeText={field.onChange}
+        onSubmitEditing={onSubmit}
+        keyboardType="url"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+      />
+    </ErrorAnchor>
   );
 }
