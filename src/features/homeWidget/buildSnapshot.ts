@@ -1,3 +1,4 @@
+import { createBoundedCache } from '../../shared/createBoundedCache';
 import { addDays, listDates } from '../../shared/datetime/localDate';
 import { getDatePart, getStartOfDay, joinDateTime } from '../../shared/datetime/localDateTime';
 import type { LocalDate, LocalDateTime } from '../../shared/datetime/types';
@@ -18,6 +19,9 @@ import {
 } from './snapshot';
 
 const ROW_HOLD_MS = 5000;
+
+// A day with N doses has N + 1 translated texts, which are the same in every snapshot.
+const getCachedProgress = createBoundedCache<DayProgress[]>(32);
 
 function buildProgress(scheduledCount: number): DayProgress[] {
   return Array.from({ length: scheduledCount > 0 ? scheduledCount + 1 : 0 }, (_, takenCount) => ({
@@ -55,7 +59,7 @@ function buildDays(source: SnapshotSource): SnapshotDay[] {
             time: formatter.formatRelativeDateTime(laterDoseTime, date, true),
           })
         : i18n.t('today:next.noneLater'),
-      progress: buildProgress(items.length),
+      progress: getCachedProgress(items.length, () => buildProgress(items.length)),
       items,
     };
   });

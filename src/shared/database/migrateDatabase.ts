@@ -18,6 +18,9 @@ export async function migrateDatabase(database: Database, migrations = MIGRATION
     throw new NewerDatabaseError(currentVersion, migrations.length);
   }
   await database.execute('PRAGMA foreign_keys = ON');
+  // Up to 32 MiB, allocated on demand. A restore or first sync writes to random pages of the id
+  // indexes, which outgrow the default 2 MB after about a year of heavy use.
+  await database.execute('PRAGMA cache_size = -32768');
   for (const [offset, statements] of migrations.slice(currentVersion).entries()) {
     await database.transaction(async tx => {
       for (const statement of statements) {
