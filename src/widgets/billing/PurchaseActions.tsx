@@ -43,7 +43,11 @@ export function PurchaseActions({ flow, onClose }: { flow: PurchaseFlow; onClose
       <ProductPicker flow={flow} />
       {!loadErrorCode && (
         <Text variant="label" tone="secondary" isCentered style={styles.summary}>
-          {selectedProduct ? t(`products.${selectedProduct.period}.summary`, { price: selectedProduct.displayPrice }) : t('products.loading')}
+          {selectedProduct
+            ? t(`products.${selectedProduct.period}.summary`, {
+                price: selectedProduct.displayPrice,
+              })
+            : t('products.loading')}
         </Text>
       )}
       {notice && <NoticeBanner notice={notice} />}
